@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export function wholeNumber({ min, max }: Range, unit: string) {
+  const error = `Enter a whole number from ${min} to ${max} ${unit}.`;
+  return z.int({ error }).min(min, { error }).max(max, { error });
+}
+
+export const minutes = (range: Range) => wholeNumber(range, 'minutes');
+
+export function shortText(maxLength: number, whenEmpty: string) {
+  return z
+    .string({ error: whenEmpty })
+    .trim()
+    .min(1, { error: whenEmpty })
+    .max(maxLength, { error: `Keep it to ${maxLength} characters.` });
+}
+
+export const id = z.string().min(1).max(200);
+
+export const name = shortText(LIMITS.nameLength, 'Enter a name.');
+
+export const instant = z.iso.datetime({
+  offset: true,
+  error: 'It needs a real date and time, with its time zone.',
+});
+
+/** Always the conventional oven's figure, whatever the appliance. */
+export const tempC = wholeNumber(LIMITS.tempC, '°C');
+
+export const ovenIndex = z.int().min(0).max(1);
+
+/** One or two ovens, each as its room in half-shelves. */
+export const ovens = z
+  .array(wholeNumber(LIMITS.ovenRoom, 'half-shelves'))
+  .min(1)
+  .max(2)
+  .default(() => [4]);
+
+export const orNull = <Field extends z.ZodType>(field: Field) =>
+  field.nullable().default(null);

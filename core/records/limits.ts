@@ -1,0 +1,20 @@
+export const LIMITS = {
+  nameLength: 60,
+  textLength: 120,
+  dishesPerPlan: 100,
+  ownStepsPerDish: 20,
+  plans: 1000,
+  backupBytes: 50 * 1024 * 1024,
+  airFryerKg: 2.5,
+  weightKg: { min: 0.3, max: 12 },
+  guests: { min: 1, max: 50 },
+  manualCookMin: { min: 1, max: 600 },
+  restMin: { min: 0, max: 90 },
+  extraMin: { min: 0, max: 120 },
+  waitMin: { min: 0, max: 240 },
+  basteEveryMin: { min: 5, max: 600 },
+  tempC: { min: 100, max: 250 },
+  /** In half-shelves, as is a dish's space. */
+  ovenRoom: { min: 2, max: 8 },
+  space: { min: 1, max: 8 },
+} as const;

@@ -1,0 +1,22 @@
+import type { Dish } from './dish';
+import type { Plan } from './plan';
+import type { ShoppingItem } from './shoppingItem';
+import type { Step } from './step';
+
+/**
+ * A plan with everything that belongs to it. An edit returns a new meal that
+ * shares its untouched records, which is how the store finds what to stamp.
+ */
+export interface Meal {
+  plan: Plan;
+  /** In the cook's order. */
+  dishes: Dish[];
+  /** Only what happened: steps that were done, skipped or snoozed. */
+  steps: Step[];
+  shoppingItems: ShoppingItem[];
+}
+
+/** The `updatedAt` of a new record, until the store stamps it. */
+export const UNSTAMPED = '1970-01-01T00:00:00.000Z';
+
+export type NewId = () => string;
