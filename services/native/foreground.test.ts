@@ -6,16 +6,21 @@ test.each([
   ['inactive', false],
   ['background', false],
 ])('%s is in the foreground: %s', (state, active) => {
+  AppState.currentState = state;
+
+  expect(foreground.isActive()).toBe(active);
+});
+
+test('reports leaving once and coming back once', () => {
+  AppState.currentState = 'active';
   const listener = jest.fn();
   foreground.onChange(listener);
   const [event, report] = AppState.addEventListener.mock.lastCall;
 
-  AppState.currentState = state;
-  report(state);
+  ['inactive', 'background', 'inactive', 'active'].forEach(report);
 
   expect(event).toBe('change');
-  expect(listener).toHaveBeenCalledWith(active);
-  expect(foreground.isActive()).toBe(active);
+  expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
 test('unsubscribes', () => {

@@ -4,9 +4,14 @@ import type { Foreground } from '../device';
 export const foreground: Foreground = {
   isActive: () => AppState.currentState === 'active',
   onChange(listener) {
-    const subscription = AppState.addEventListener('change', state =>
-      listener(state === 'active'),
-    );
+    let active = foreground.isActive();
+    const subscription = AppState.addEventListener('change', state => {
+      // iOS leaves in two moves, by way of "inactive".
+      if (active !== (state === 'active')) {
+        active = !active;
+        listener(active);
+      }
+    });
     return () => subscription.remove();
   },
 };
