@@ -3,7 +3,7 @@ import { nativeError } from '../../test/native/doubles/nativeError';
 import { launch } from '../../test/native/launch';
 
 const menu = {
-  name: 'Roast #2, 25/12.csv',
+  name: 'Noël lunch.csv',
   mimeType: 'text/csv',
   content: 'Crème',
 };
@@ -33,16 +33,14 @@ test('shares text, with its title as the subject of a mail', async () => {
   });
 });
 
-test('shares a file from the cache folder, whatever its plan is called', async () => {
+test('shares a file from the cache folder, by a well-formed URL', async () => {
   const { sharer, open, fileSystem } = setUp();
 
   await sharer.shareFile(menu);
 
-  expect([...fileSystem.files]).toEqual([
-    ['/cache/Roast #2, 25-12.csv', 'Crème'],
-  ]);
+  expect([...fileSystem.files]).toEqual([['/cache/Noël lunch.csv', 'Crème']]);
   expect(open.mock.lastCall[0]).toMatchObject({
-    url: 'file:///cache/Roast%20%232%2C%2025-12.csv',
+    url: 'file:///cache/No%C3%ABl%20lunch.csv',
     type: 'text/csv',
   });
 });

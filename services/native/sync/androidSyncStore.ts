@@ -1,9 +1,9 @@
 import type { SyncStore } from '../../syncStore';
 import { rememberSuccess } from '../rememberSuccess';
 import { emptyBlockStore, readBlockStore, writeBlockStore } from './blockStore';
-import { oneAtATime } from './oneAtATime';
 import { EMPTY_LOG, recordsAfter, withRecords } from './recordLog';
 import { deleteSnapshot, readSnapshot, writeSnapshot } from './snapshotFile';
+import { createTaskQueue } from './taskQueue';
 
 async function openBackup() {
   const snapshot = (await readSnapshot()) ?? EMPTY_LOG;
@@ -21,7 +21,7 @@ type Backup = Awaited<ReturnType<typeof openBackup>>;
  * the latest plans, which it may have missed. Both arrive only at install.
  */
 export function createAndroidSyncStore(): SyncStore {
-  const inTurn = oneAtATime();
+  const inTurn = createTaskQueue();
   const openOnce = rememberSuccess(openBackup);
   const withBackup = <T>(task: (backup: Backup) => T | Promise<T>) =>
     inTurn(() => openOnce().then(task));

@@ -11,9 +11,9 @@ import {
   readDocument,
   withAccount,
 } from './iCloud';
-import { oneAtATime } from './oneAtATime';
 import { createRecheckTimer } from './recheckTimer';
 import { EMPTY_LOG, newestOf, recordsAfter, withRecords } from './recordLog';
+import { createTaskQueue } from './taskQueue';
 
 const WRITER_NOTE = 'iCloudWriterId';
 
@@ -39,7 +39,7 @@ async function openOwnDocument(newId: NewId) {
  * device announces its document's revision there.
  */
 export function createICloudSyncStore(newId: NewId): SyncStore {
-  const inTurn = oneAtATime();
+  const inTurn = createTaskQueue();
   const ownDocument = rememberSuccess(() => openOwnDocument(newId));
   // A revision can arrive before its document, whose arrival nothing reports.
   const lateDocuments = createRecheckTimer();

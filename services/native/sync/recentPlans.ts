@@ -1,22 +1,15 @@
+import { groupBy } from '../../../core/collections';
 import { entryText, logText, type LogEntry, type RecordLog } from './recordLog';
 
+const lastChanged = (entries: LogEntry[]) =>
+  Math.max(...entries.map(entry => entry.record.stamp));
+
 /** One group a plan, and one for settings and rules, last changed first. */
-function groupsByRecency(entries: LogEntry[]) {
-  const groups = new Map<
-    string | null,
-    { stamp: number; entries: LogEntry[] }
-  >();
-  for (const entry of entries) {
-    const { planId, stamp } = entry.record;
-    const group = groups.get(planId) ?? { stamp, entries: [] };
-    group.stamp = Math.max(group.stamp, stamp);
-    group.entries.push(entry);
-    groups.set(planId, group);
-  }
-  return [...groups.values()]
+const groupsByRecency = (entries: LogEntry[]) =>
+  [...groupBy(entries, entry => entry.record.planId).values()]
+    .map(group => ({ group, stamp: lastChanged(group) }))
     .sort((a, b) => b.stamp - a.stamp)
-    .map(group => group.entries);
-}
+    .map(({ group }) => group);
 
 const bytesWithCommas = (entries: LogEntry[]) =>
   entries.reduce((bytes, entry) => bytes + entryText(entry).length + 1, 0);

@@ -1,5 +1,5 @@
-/** Makes a queue whose tasks run in order, whether or not the last one failed. */
-export function oneAtATime() {
+/** Its tasks run in order, whether or not the last one failed. */
+export function createTaskQueue() {
   let last: Promise<unknown> = Promise.resolve();
   return <T>(task: () => Promise<T>) => {
     const result = last.then(task, task);
