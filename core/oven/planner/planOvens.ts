@@ -1,28 +1,36 @@
-import { roundUpTo, STEP_MIN } from '../../time';
-import { SETTLE_MIN } from '../heat';
+import { costOf } from './cost';
+import type { Draft } from './draft';
+import { searchAtLeastDelay } from './delay';
 import type { OvenMenu, OvenPlan } from './types';
 
 export const FULL_STEPS = 20000;
 export const QUICK_STEPS = 1000;
 
-/** Cooks the dishes one after another in the largest oven. */
+function toPlan({ stays, turnUp }: Draft, delayMin: number): OvenPlan {
+  return {
+    placements: [...stays]
+      .sort((a, b) => a.index - b.index)
+      .map(({ dish, oven, endMin, inC, cookMin }) => ({
+        oven,
+        waitMin: endMin - dish.restMin,
+        tempC: inC,
+        cookMin,
+      })),
+    turnUp,
+    delayMin,
+    cost: stays.reduce((sum, stay) => sum + costOf(stay), 0),
+  };
+}
+
 export function planOvens(
   menu: OvenMenu,
-  _maxSteps = FULL_STEPS,
+  maxSteps = FULL_STEPS,
 ): OvenPlan | null {
-  const room = Math.max(...menu.ovens);
-  if (menu.dishes.some(dish => dish.space > room)) {
+  const largestRoom = Math.max(...menu.ovens);
+  if (menu.dishes.some(dish => !dish.alreadyIn && dish.space > largestRoom)) {
     return null;
   }
-  let freeMin = 0;
-  let cost = 0;
-  const placements = menu.dishes.map(
-    ({ restMin, maxWaitMin, cookMin, tempC }) => {
-      const waitMin = roundUpTo(Math.max(0, freeMin - restMin), STEP_MIN);
-      freeMin = restMin + waitMin + cookMin + SETTLE_MIN;
-      cost += waitMin + 4 * Math.max(0, waitMin - maxWaitMin);
-      return { oven: menu.ovens.indexOf(room), waitMin, tempC, cookMin };
-    },
-  );
-  return { placements, turnUp: null, delayMin: 0, cost };
+  const { search, delayMin } = searchAtLeastDelay(menu, maxSteps / 4);
+  const best = search.findCheapest(maxSteps);
+  return best && toPlan(best, delayMin);
 }

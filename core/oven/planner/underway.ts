@@ -1,0 +1,50 @@
+import { STEP_MIN } from '../../time';
+import { minutesAt } from '../heat';
+import type { Oven, Stay } from './draft';
+import type { OvenDish } from './types';
+
+// What cooking that has already begun asks of the rest of the plan.
+
+/**
+ * The stay of a dish that is already in, if its oven is left as it is. One that
+ * can't be done and rested by serving ends short of its `restMin`.
+ */
+export function stayUnderway(dish: OvenDish, index: number): Stay | null {
+  if (!dish.alreadyIn) {
+    return null;
+  }
+  const { oven, tempC, startMin } = dish.alreadyIn;
+  const cookMin = minutesAt(dish, tempC);
+  const spareMin = startMin - cookMin - dish.restMin;
+  const endMin = dish.restMin + Math.floor(spareMin / STEP_MIN) * STEP_MIN;
+  return {
+    index,
+    dish,
+    oven,
+    inC: tempC,
+    outC: tempC,
+    endMin,
+    cookMin,
+    startMin,
+  };
+}
+
+/** Whether the oven can be at a stay's temperature, with enough shelves vacated, by its start. */
+export const startsInTime = ({ dish, inC, startMin }: Stay, oven: Oven) =>
+  startMin <= oven.readyAt.get(inC)! &&
+  startMin <= oven.vacatedMin[dish.space - 1]!;
+
+/** Whether `shelves`, which include the stay's own, keep clear of dishes already in while it lasts. */
+export function hasRoom(
+  { endMin, startMin }: Stay,
+  { vacatedMin }: Oven,
+  shelves: number[],
+) {
+  const last = shelves.length - 1;
+  for (let i = 0; i <= last && vacatedMin[last - i]! < startMin; i++) {
+    if (shelves[i]! > Math.max(endMin, vacatedMin[last - i]!)) {
+      return false;
+    }
+  }
+  return true;
+}
