@@ -26,7 +26,7 @@ const weightRange = `Enter a weight from ${LIMITS.weightKg.min} to ${LIMITS.weig
 
 export const ownStepSchema = z.object({
   id: field.id,
-  text: field.shortText(LIMITS.textLength, 'Say what to do.'),
+  text: field.text(LIMITS.textLength).min(1, { error: 'Say what to do.' }),
   from: z.enum(['start', 'serving']),
   /** Negative is before. */
   offsetMin: z.int().min(-1440).max(1440),
@@ -40,7 +40,7 @@ const ingredientSchema = z.object({
   unit: z.enum(['g', 'ml', 'item']),
 });
 
-export const dishFields = z.object({
+const dishFields = z.object({
   id: field.id,
   planId: field.id,
   name: field.name,
@@ -107,6 +107,9 @@ export const isJoint = (dish: Dish): dish is Joint =>
 export const isOven = (appliance: Appliance): appliance is OvenType =>
   appliance === 'conventional' || appliance === 'fan';
 
+export const airFryerLimitMessage = (limit: string) =>
+  `An air fryer takes ${limit} at most. Use an oven or a smaller joint.`;
+
 export const dishSchema = dishFields
   .refine(dish => dish.manualCookMin !== null || isJoint(dish), {
     path: ['manualCookMin'],
@@ -125,7 +128,7 @@ export const dishSchema = dishFields
       ),
     {
       path: ['weightKg'],
-      error: `An air fryer takes ${LIMITS.airFryerKg} kg at most. Use an oven or a smaller joint.`,
+      error: airFryerLimitMessage(`${LIMITS.airFryerKg} kg`),
     },
   )
   .refine(

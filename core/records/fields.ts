@@ -13,17 +13,15 @@ export function wholeNumber({ min, max }: Range, unit: string) {
 
 export const minutes = (range: Range) => wholeNumber(range, 'minutes');
 
-export function shortText(maxLength: number, whenEmpty: string) {
-  return z
-    .string({ error: whenEmpty })
+export const text = (maxLength: number) =>
+  z
+    .string()
     .trim()
-    .min(1, { error: whenEmpty })
     .max(maxLength, { error: `Keep it to ${maxLength} characters.` });
-}
 
 export const id = z.string().min(1).max(200);
 
-export const name = shortText(LIMITS.nameLength, 'Enter a name.');
+export const name = text(LIMITS.nameLength).min(1, { error: 'Enter a name.' });
 
 export const instant = z.iso.datetime({
   offset: true,
@@ -44,3 +42,14 @@ export const ovens = z
 
 export const orNull = <Field extends z.ZodType>(field: Field) =>
   field.nullable().default(null);
+
+export type FieldErrors<Fields> = Partial<Record<keyof Fields, string>>;
+
+/** The first message for each field, to show beside it. */
+export function fieldErrors<Fields>(schema: z.ZodType<Fields>, value: unknown) {
+  const errors: FieldErrors<Fields> = {};
+  for (const { path, message } of schema.safeParse(value).error?.issues ?? []) {
+    errors[path[0] as keyof Fields] ??= message;
+  }
+  return errors;
+}

@@ -3,10 +3,7 @@ import type { Plan } from './plan';
 import type { ShoppingItem } from './shoppingItem';
 import type { Step } from './step';
 
-/**
- * A plan with everything that belongs to it. An edit returns a new meal that
- * shares its untouched records, which is how the store finds what to stamp.
- */
+/** A plan with everything that belongs to it. An edit returns a new meal. */
 export interface Meal {
   plan: Plan;
   /** In the cook's order. */
@@ -20,3 +17,19 @@ export interface Meal {
 export const UNSTAMPED = '1970-01-01T00:00:00.000Z';
 
 export type NewId = () => string;
+
+const recordsOf = ({ plan, dishes, steps, shoppingItems }: Meal) => [
+  plan,
+  ...dishes,
+  ...steps,
+  ...shoppingItems,
+];
+
+/** Whether no record has been touched between two readings of a meal. */
+export function isSameMeal(a: Meal, b: Meal) {
+  const [first, second] = [recordsOf(a), recordsOf(b)];
+  return (
+    first.length === second.length &&
+    first.every((record, index) => record === second[index])
+  );
+}

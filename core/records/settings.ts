@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import * as field from './fields';
+import { UNSTAMPED } from './meal';
 
 export const DEFAULT_APPLIANCES = ['conventional', 'fan', 'air_fryer'] as const;
 
@@ -18,3 +19,14 @@ export const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 export type TempUnit = Settings['tempUnit'];
 export type WeightUnit = Settings['weightUnit'];
+
+export const firstSettings = (
+  units: Pick<Settings, 'tempUnit' | 'weightUnit'>,
+): Settings =>
+  settingsSchema.parse({
+    voiceOn: true,
+    voiceRate: 1,
+    defaultAppliance: 'conventional',
+    ...units,
+    updatedAt: UNSTAMPED,
+  });

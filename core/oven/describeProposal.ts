@@ -1,0 +1,122 @@
+import { formatMinutes } from '../format/clock';
+import { formatShelves } from '../format/labels';
+import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
+import { isMeat } from '../records/dish';
+import { describeStep } from '../schedule/describeStep';
+import type { Schedule, TimedDish } from '../schedule/types';
+import type { Wording } from '../schedule/wording';
+import { minutesBetween } from '../time';
+import { ovenNeeds } from './needs';
+import { keepsMin, waitingTooLong, type Remedy } from './remedy';
+import { isOutTooLong } from './sortOven';
+import { byTime } from '../collections';
+
+/** "Roast potatoes go in 5 min earlier, at 190°C" */
+function describeChange(before: TimedDish, after: TimedDish, words: Wording) {
+  const { dish, oven, tempC } = after;
+  const earlierMin = minutesBetween(after.startAt, before.startAt);
+  const how = [
+    earlierMin !== 0 &&
+      `${formatMinutes(Math.abs(earlierMin))} ${
+        earlierMin > 0 ? 'earlier' : 'later'
+      }`,
+    tempC !== null &&
+      tempC !== before.tempC &&
+      `at ${words.temp(tempC, dish.appliance)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const where =
+    oven !== null && oven !== before.oven && `the ${words.oven(oven)}`;
+  const wait = formatMinutes(dish.waitMin);
+  const waits = isMeat(dish)
+    ? `${agree(dish, 'rests', 'rest')} ${wait} longer`
+    : `${agree(dish, 'is', 'are')} kept warm for ${wait}`;
+
+  const changes = [
+    ...(where || how
+      ? [sentences(agree(dish, 'goes in', 'go in'), where, how)]
+      : []),
+    ...(dish.waitMin > 0 && dish.waitMin !== before.dish.waitMin
+      ? [waits]
+      : []),
+  ];
+  return changes.length > 0
+    ? [
+        {
+          id: dish.id,
+          at: after.startAt,
+          text: `${dish.name} ${changes.join(', and ')}.`,
+        },
+      ]
+    : [];
+}
+
+/** What applying a sorted plan would change, in the order that it happens. */
+export function describeChanges(before: Schedule, words: Wording) {
+  const { dishes, steps } = words.schedule;
+  const dishChanges = dishes.flatMap((after, index) =>
+    describeChange(before.dishes[index] ?? after, after, words),
+  );
+  const dialChanges = steps
+    .filter(
+      step =>
+        step.state === 'pending' &&
+        step.ovenChange &&
+        step.ovenChange.turn !== 'on',
+    )
+    .map(step => {
+      const { title, body } = describeStep(step, words);
+      return { id: step.id, at: step.at, text: sentences(`${title}.`, body) };
+    });
+  const isSameTurnUp =
+    before.turnUp?.at === words.schedule.turnUp?.at &&
+    before.turnUp?.tempC === words.schedule.turnUp?.tempC;
+  return dishChanges.length === 0 && isSameTurnUp
+    ? []
+    : [...dialChanges, ...dishChanges].sort(byTime);
+}
+
+export const describeLongWaits = (schedule: Schedule) =>
+  waitingTooLong(schedule).map(timed => {
+    const { dish } = timed;
+    const wait = `${formatMinutes(dish.waitMin)}${
+      isMeat(dish) ? ' beyond its rest' : ''
+    }`;
+    return `${dish.name} ${agree(dish, 'waits', 'wait')} ${wait}, and ${agree(
+      dish,
+      'keeps',
+      'keep',
+    )} for ${formatMinutes(keepsMin(timed))}.`;
+  });
+
+export function describeTooSmall({ meal }: Schedule) {
+  const meats = meal.dishes.filter(isOutTooLong).map(theDish);
+  return meats.length > 0
+    ? `${capitalise(
+        listOf(meats),
+      )} would be out for over two hours, which isn't safe.`
+    : 'Some dishes would wait for over four hours.';
+}
+
+export const describeRemedy = ({ dish, fitsAirFryer }: Remedy) =>
+  fitsAirFryer
+    ? `It would help most to move ${theDish(dish)} to the air fryer.`
+    : `It would help most to take ${theDish(
+        dish,
+      )} off this plan and cook ${agree(dish, 'it', 'them')} ahead.`;
+
+export function describeNoFit({ meal, dishes }: Schedule) {
+  const room = Math.max(...meal.plan.ovens);
+  const tooBig = dishes.filter(
+    ({ dish, recipe, oven }) =>
+      oven !== null && ovenNeeds(dish, recipe.tempC).space > room,
+  );
+  return tooBig.length > 0
+    ? `There is no room for ${listOf(
+        tooBig.map(timed => theDish(timed.dish)),
+      )} on ${formatShelves(
+        room,
+      )}. Check the plan's ovens, or the room that the dish takes.`
+    : 'Nothing more fits around the dishes that are in. Try again once one is out.';
+}

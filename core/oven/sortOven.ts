@@ -1,0 +1,134 @@
+import { ovenTypeOf } from '../plans/ovenType';
+import type { CookingRule } from '../records/cookingRule';
+import { isMeat, isOven, type Dish } from '../records/dish';
+import { LIMITS } from '../records/limits';
+import type { Meal } from '../records/meal';
+import { dialOffset } from '../schedule/appliances';
+import { buildSchedule } from '../schedule/buildSchedule';
+import { restMinOf } from '../schedule/cookTime';
+import type { Schedule, TimedDish } from '../schedule/types';
+import { minutesBetween, startOfMinute } from '../time';
+import { ovenNeeds } from './needs';
+import { planOvens } from './planner/planOvens';
+import type { OvenDish } from './planner/types';
+
+/** Cooked meat isn't safe to leave out for longer. */
+const MEAT_OUT_LIMIT_MIN = 120;
+
+export const isOutTooLong = (dish: Dish) =>
+  isMeat(dish) && dish.restMin + dish.waitMin > MEAT_OUT_LIMIT_MIN;
+
+export interface SortedMeal {
+  meal: Meal;
+  /** `unsafe` leaves meat out too long; `too_long` has a wait that no plan can hold. */
+  verdict: 'works' | 'unsafe' | 'too_long';
+  cost: number;
+}
+
+function toOvenDish(
+  { dish, recipe, stage, oven, tempC, startAt }: TimedDish,
+  serveAt: number,
+): OvenDish {
+  const isIn = stage === 'in' && oven !== null && tempC !== null;
+  return {
+    ...recipe,
+    ...ovenNeeds(dish, recipe.tempC),
+    isMeat: isMeat(dish),
+    restMin: restMinOf(dish),
+    ...(isIn && {
+      alreadyIn: {
+        oven,
+        tempC: tempC + dialOffset(dish.appliance),
+        startMin: Math.floor(minutesBetween(startAt, serveAt)),
+      },
+    }),
+  };
+}
+
+/** A dish takes the type of the oven that it moves to. */
+const inOven = (meal: Meal, dish: Dish, oven: number): Dish => ({
+  ...dish,
+  oven,
+  appliance:
+    ovenTypeOf(meal, oven) ?? ovenTypeOf(meal, 1 - oven) ?? dish.appliance,
+});
+
+function verdictOn(dishes: Dish[]) {
+  if (dishes.some(dish => dish.waitMin > LIMITS.waitMin.max)) {
+    return 'too_long';
+  }
+  return dishes.some(isOutTooLong) ? 'unsafe' : 'works';
+}
+
+/**
+ * Fits a meal's dishes into its ovens, or gives null if one fits in none.
+ * `cookingAt` is the time now, for a cook that is under way.
+ */
+export function sortOven(
+  meal: Meal,
+  overrides: CookingRule[],
+  cookingAt: number | null,
+  maxSteps?: number,
+): SortedMeal | null {
+  const { serveAt, shortfall, dishes } = buildSchedule(meal, overrides);
+  const toPlace = dishes.filter(
+    timed => timed.oven !== null && timed.stage !== 'out',
+  );
+  const ovenPlan = planOvens(
+    {
+      ovens: meal.plan.ovens,
+      dishes: toPlace.map(timed => toOvenDish(timed, serveAt)),
+      timeLeftMin:
+        cookingAt === null
+          ? undefined
+          : Math.floor(minutesBetween(startOfMinute(cookingAt), serveAt)),
+    },
+    maxSteps,
+  );
+  if (!ovenPlan) {
+    return null;
+  }
+
+  const placed = new Map<string, Dish>();
+  for (const [
+    index,
+    { oven, waitMin, tempC },
+  ] of ovenPlan.placements.entries()) {
+    const { dish, recipe } = toPlace[index] as TimedDish;
+    placed.set(dish.id, {
+      ...inOven(meal, dish, oven),
+      waitMin,
+      sharedTempC: tempC === recipe.tempC ? null : tempC,
+    });
+  }
+  const lateOffsetMin =
+    meal.plan.lateOffsetMin + (shortfall?.minutes ?? 0) + ovenPlan.delayMin;
+  return {
+    meal: {
+      ...meal,
+      plan: { ...meal.plan, turnUp: ovenPlan.turnUp, lateOffsetMin },
+      dishes: meal.dishes.map(dish => placed.get(dish.id) ?? dish),
+    },
+    verdict: verdictOn([...placed.values()]),
+    cost: ovenPlan.cost,
+  };
+}
+
+export const isSorted = ({ meal, turnUp }: Schedule) =>
+  turnUp !== null ||
+  meal.dishes.some(
+    dish =>
+      isOven(dish.appliance) &&
+      (dish.waitMin > 0 || dish.sharedTempC !== null || dish.oven > 0),
+  );
+
+/** Back to the plain rule: one oven, own temperatures, and everything ending at serving. */
+export const resetOven = (meal: Meal): Meal => ({
+  ...meal,
+  plan: { ...meal.plan, turnUp: null },
+  dishes: meal.dishes.map(dish =>
+    isOven(dish.appliance)
+      ? { ...inOven(meal, dish, 0), waitMin: 0, sharedTempC: null }
+      : dish,
+  ),
+});

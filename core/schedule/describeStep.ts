@@ -1,0 +1,165 @@
+import { COOKED_THROUGH, CORE_TEMP_BY_DONENESS, MEATS } from '../data/meats';
+import { formatMinutes } from '../format/clock';
+import { APPLIANCE_LABELS } from '../format/labels';
+import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
+import { isMeat, type Dish } from '../records/dish';
+import { isUnderFoil } from './dishSteps';
+import type { ScheduledStep, TimedDish } from './types';
+import type { Wording } from './wording';
+
+/** Written to make sense alone, on a watch. */
+export interface StepText {
+  title: string;
+  body: string;
+}
+
+/** The USDA's lowest figure is safe only with this much rest. */
+const USDA_LOWEST = { degrees: 145, restMin: 3 };
+
+const theDishes = (dishes: TimedDish[]) =>
+  listOf(dishes.map(timed => theDish(timed.dish)));
+
+function thermometerAdvice(dish: Dish, { display: { tempUnit } }: Wording) {
+  const byMeat = dish.meatType ? MEATS[dish.meatType].coreTemp : COOKED_THROUGH;
+  const degrees = (byMeat ?? CORE_TEMP_BY_DONENESS[dish.doneness ?? 'medium'])[
+    tempUnit
+  ];
+  const isLowest = degrees === USDA_LOWEST.degrees;
+  const restMin = Math.max(
+    dish.restMin + dish.waitMin,
+    isLowest ? USDA_LOWEST.restMin : 0,
+  );
+  const rest =
+    restMin > 0 ? `, then cover and rest for ${formatMinutes(restMin)}` : '';
+  return `Check for ${
+    isLowest ? 'at least ' : ''
+  }${degrees}°${tempUnit} in the middle${rest}.`;
+}
+
+function describeOvenStep(
+  { id, tempC, ovenChange }: ScheduledStep,
+  words: Wording,
+): StepText {
+  const to =
+    tempC === null
+      ? ''
+      : ` to ${words.temp(tempC, ovenChange?.neededBy.dish.appliance)}`;
+  if (!ovenChange) {
+    return { title: `Set the oven${to}`, body: '' };
+  }
+  const { turn, neededBy, after } = ovenChange;
+  const oven = words.oven(neededBy.oven ?? 0);
+  const riders = words.schedule.dishes.filter(timed => timed.ridesTurnUp);
+  return {
+    title:
+      turn === 'on'
+        ? `Preheat the ${oven}${to}`
+        : `Turn the ${oven} ${turn}${to}`,
+    body: sentences(
+      after.length > 0 && `Take out ${theDishes(after)} first.`,
+      id === words.schedule.turnUp?.stepId
+        ? `Leave ${theDishes(riders)} in.`
+        : `For ${theDish(neededBy.dish)} at ${words.time(neededBy.startAt)}.`,
+    ),
+  };
+}
+
+function describeStart(
+  { dish, oven, tempC, cookMin, endAt }: TimedDish,
+  words: Wording,
+): StepText {
+  const duration = formatMinutes(cookMin);
+  if (tempC === null) {
+    return {
+      title: `${dish.name} on`,
+      body: `On the hob for ${duration}. Off at ${words.time(endAt)}.`,
+    };
+  }
+  const place =
+    oven === null
+      ? APPLIANCE_LABELS[dish.appliance]
+      : capitalise(words.oven(oven));
+  const isObvious =
+    oven !== null && words.schedule.meal.plan.ovens.length === 1;
+  return {
+    title: `${dish.name} in`,
+    body: sentences(
+      !isObvious && `${place},`,
+      `${words.temp(tempC, dish.appliance)} for ${duration}.`,
+      isUnderFoil({ dish, cookMin }) && 'Cover with foil.',
+      `Out at ${words.time(endAt)}.`,
+    ),
+  };
+}
+
+function describeRemoval(
+  { isCheck }: ScheduledStep,
+  { dish, cookMin }: TimedDish,
+  words: Wording,
+): StepText {
+  const out = dish.appliance === 'hob' ? 'off' : 'out';
+  const advice = isMeat(dish)
+    ? thermometerAdvice(dish, words)
+    : `Take ${out} and keep warm.`;
+  const hasHad = `${agree(
+    dish,
+    'It has had its',
+    'They have had their',
+  )} ${formatMinutes(cookMin)}.`;
+  return isCheck
+    ? { title: `Check ${theDish(dish)}`, body: sentences(hasHad, advice) }
+    : { title: `${dish.name} ${out}`, body: advice };
+}
+
+function describeServing({ schedule }: Wording): StepText {
+  const stillCooking = schedule.dishes.filter(
+    timed =>
+      timed.stage !== 'out' &&
+      timed.endAt === schedule.serveAt &&
+      !isMeat(timed.dish),
+  );
+  return {
+    title: 'Serve dinner',
+    body:
+      stillCooking.length > 0
+        ? `Dish up ${theDishes(stillCooking)}.`
+        : `${schedule.meal.plan.name} is ready.`,
+  };
+}
+
+export function describeStep(step: ScheduledStep, words: Wording): StepText {
+  const { kind, timed } = step;
+  if (kind === 'serve') {
+    return describeServing(words);
+  }
+  if (kind === 'preheat' || !timed) {
+    return describeOvenStep(step, words);
+  }
+  const { dish } = timed;
+  const outAt = words.time(step.isCheck ? timed.readyAt : timed.endAt);
+  switch (kind) {
+    case 'start_cook':
+      return describeStart(timed, words);
+    case 'baste':
+      return {
+        title: `Baste ${theDish(dish)}`,
+        body: `Spoon the juices over. Out at ${outAt}.`,
+      };
+    case 'foil_off':
+      return {
+        title: `Foil off ${theDish(dish)}`,
+        body: `Leave to brown until ${outAt}.`,
+      };
+    case 'remove_rest':
+      return describeRemoval(step, timed, words);
+    case 'custom': {
+      const starts = `, ${timed.tempC === null ? 'on' : 'in'} at ${words.time(
+        timed.startAt,
+      )}`;
+      return {
+        title: step.text ?? dish.name,
+        body: `For ${theDish(dish)}${step.at < timed.startAt ? starts : ''}.`,
+      };
+    }
+  }
+}
