@@ -7,6 +7,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { AlertText } from '../../../core/alerts/alert';
+import colors from '../../../theme/colors.json';
 import { alertButtons } from './buttons';
 
 // Android fixes a channel's sound and importance for good. To change them, change the id.
@@ -41,7 +42,7 @@ const forAndroid = ({ title, body, buttons }: AlertText): Notification => ({
   android: {
     channelId: CHANNEL_ID,
     smallIcon: 'ic_notification',
-    color: '#A84A22',
+    color: colors.light.accent,
     category: AndroidCategory.ALARM,
     visibility: AndroidVisibility.PUBLIC,
     showTimestamp: true,
