@@ -11,7 +11,6 @@ import { wordingFor } from '../core/schedule/wording';
 import { unsentRecords } from '../core/sync/queue';
 import type { RootState } from './types';
 
-export const selectStatus = (state: RootState) => state.status;
 export const selectDevice = (state: RootState) => state.ledger.device;
 export const selectCookingPlanId = (state: RootState) =>
   state.ledger.device.cook?.planId ?? null;

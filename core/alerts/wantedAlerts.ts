@@ -1,4 +1,5 @@
 import { byTime } from '../collections';
+import { isReadyCheck } from '../cooking/describeCall';
 import type { Display } from '../format/display';
 import { sentences } from '../format/words';
 import { describeStep } from '../schedule/describeStep';
@@ -40,8 +41,7 @@ function stepAlerts(
           body,
           runsOut && 'Open Trimmings to keep the alerts coming.',
         ),
-        buttons:
-          step.isCheck && step.kind === 'remove_rest' ? 'ready_check' : 'step',
+        buttons: isReadyCheck(step) ? 'ready_check' : 'step',
       },
     };
   });

@@ -2,6 +2,9 @@ import { readMinutes } from '../input/numbers';
 import { minutes } from '../records/fields';
 import type { Meal } from '../records/meal';
 
+/** The delays that are one tap away. */
+export const QUICK_MINUTES = [5, 10, 15];
+
 export const runLate = (meal: Meal, lateMin: number): Meal => ({
   ...meal,
   plan: { ...meal.plan, lateOffsetMin: meal.plan.lateOffsetMin + lateMin },

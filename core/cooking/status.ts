@@ -1,5 +1,8 @@
 import type { Meal } from '../records/meal';
 import type { Plan } from '../records/plan';
+import { stepId } from '../records/step';
+import { doneAt, progressOf } from '../schedule/progress';
+import type { Schedule } from '../schedule/types';
 import { catchUp } from './lateness';
 
 export const withStatus = (meal: Meal, status: Plan['status']): Meal => ({
@@ -11,3 +14,7 @@ export const startOver = (meal: Meal): Meal => ({
   ...withStatus(catchUp(meal), 'draft'),
   steps: [],
 });
+
+export const servedAt = ({ meal, serveAt }: Schedule) =>
+  doneAt(progressOf(meal.steps), stepId(meal.plan.id, null, 'serve')) ??
+  serveAt;

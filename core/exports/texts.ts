@@ -10,7 +10,7 @@ import { describeDish } from '../schedule/describeDish';
 import { describeStep } from '../schedule/describeStep';
 import type { ScheduledStep } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
-import { inCookingOrder } from '../schedule/buildSchedule';
+import { stepsAndChecks } from '../schedule/buildSchedule';
 import { shoppingList } from '../shopping/shoppingList';
 
 const paragraphs = (...groups: string[][]) =>
@@ -30,10 +30,7 @@ function stepLine(step: ScheduledStep, words: Wording) {
 export function scheduleText(words: Wording) {
   const { schedule, display } = words;
   const { plan } = schedule.meal;
-  const byTime = groupBy(
-    [...schedule.steps, ...schedule.checks].sort(inCookingOrder),
-    step => step.at,
-  );
+  const byTime = groupBy(stepsAndChecks(schedule), step => step.at);
   return paragraphs(
     [
       plan.name,

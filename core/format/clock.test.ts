@@ -31,7 +31,7 @@ test('a countdown shows as much as matters', () => {
   expect([400, 222000, HOUR + 5000, 100 * HOUR].map(formatCountdown)).toEqual([
     '0:01',
     '3:42',
-    '1:00:05',
-    '4 days',
+    '1h 00',
+    '4 d',
   ]);
 });

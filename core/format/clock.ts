@@ -6,7 +6,17 @@ const twoDigits = (value: number) => String(value).padStart(2, '0');
 export const formatTime = (at: number, uses24Hour: boolean) =>
   dayjs(at).format(uses24Hour ? 'HH:mm' : 'h:mm a');
 
+/** Short enough for an axis: "5 pm", then "5:30". */
+export function formatTick(at: number, uses24Hour: boolean) {
+  const time = dayjs(at);
+  return uses24Hour
+    ? formatTime(at, true)
+    : time.format(time.minute() === 0 ? 'h a' : 'h:mm');
+}
+
 export const formatDay = (at: number) => dayjs(at).format('ddd D MMM');
+
+export const formatDate = (at: number) => dayjs(at).format('ddd D MMM YYYY');
 
 export const formatDayAndTime = (at: number, uses24Hour: boolean) =>
   `${formatDay(at)}, ${formatTime(at, uses24Hour)}`;
@@ -15,10 +25,16 @@ export const formatDayAndTime = (at: number, uses24Hour: boolean) =>
 export function planClock(serveAt: number, uses24Hour: boolean) {
   const dayStart = dayjs(serveAt).startOf('day').valueOf();
   const dayEnd = dayjs(serveAt).endOf('day').valueOf();
-  return (at: number) =>
-    at >= dayStart && at <= dayEnd
-      ? formatTime(at, uses24Hour)
-      : `${dayjs(at).format('ddd')} ${formatTime(at, uses24Hour)}`;
+  return (at: number) => {
+    const time = formatTime(at, uses24Hour);
+    if (at >= dayStart && at <= dayEnd) {
+      return time;
+    }
+    const isThatWeek = Math.abs(at - serveAt) < 6 * 24 * HOUR;
+    return isThatWeek
+      ? `${dayjs(at).format('ddd')} ${time}`
+      : formatDayAndTime(at, uses24Hour);
+  };
 }
 
 export function formatMinutes(minutes: number) {
@@ -29,15 +45,15 @@ export function formatMinutes(minutes: number) {
   return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
 }
 
+/** Seconds matter only in the last hour, and wouldn't fit a small phone before it. */
 export function formatCountdown(ms: number) {
-  if (ms >= 48 * HOUR) {
-    return `${Math.floor(ms / (24 * HOUR))} days`;
-  }
   const seconds = Math.ceil(ms / SECOND);
   const minutes = Math.floor(seconds / 60);
-  const lead =
-    minutes < 60
-      ? minutes
-      : `${Math.floor(minutes / 60)}:${twoDigits(minutes % 60)}`;
-  return `${lead}:${twoDigits(seconds % 60)}`;
+  const hours = Math.floor(minutes / 60);
+  if (hours >= 48) {
+    return `${Math.floor(hours / 24)} d`;
+  }
+  return hours > 0
+    ? `${hours}h ${twoDigits(minutes % 60)}`
+    : `${minutes}:${twoDigits(seconds % 60)}`;
 }

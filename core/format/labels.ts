@@ -1,5 +1,7 @@
+import type { Cut } from '../records/cookingRule';
 import type { Appliance, Category, Doneness } from '../records/dish';
 import type { Occasion } from '../records/plan';
+import { capitalise } from './words';
 
 export const OCCASION_LABELS: Record<Occasion, string> = {
   christmas: 'Christmas',
@@ -46,5 +48,12 @@ export function formatShelves(halfShelves: number) {
 
 export const formatOvens = (ovens: number[]) =>
   ovens.length === 1
-    ? `One oven, ${ovens.map(formatShelves).join()}`
-    : 'Two ovens';
+    ? `one oven, ${ovens.map(formatShelves).join()}`
+    : 'two ovens';
+
+export const cutName = ({ meatType, doneness }: Cut) =>
+  capitalise(
+    doneness
+      ? `${meatType}, ${DONENESS_LABELS[doneness].toLowerCase()}`
+      : meatType,
+  );

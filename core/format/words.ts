@@ -41,6 +41,11 @@ export function listOf(items: string[]): string {
 
 type Part = string | false | null | undefined;
 
-export const sentences = (...parts: Part[]) => parts.filter(Boolean).join(' ');
+const joinedBy =
+  (separator: string) =>
+  (...parts: Part[]) =>
+    parts.filter(Boolean).join(separator);
 
-export const dotted = (...parts: Part[]) => parts.filter(Boolean).join(' · ');
+export const sentences = joinedBy(' ');
+export const dotted = joinedBy(' · ');
+export const lines = joinedBy('\n');

@@ -27,7 +27,8 @@ function describeChange(before: TimedDish, after: TimedDish, words: Wording) {
     .filter(Boolean)
     .join(', ');
   const where =
-    oven !== null && oven !== before.oven && `the ${words.oven(oven)}`;
+    oven !== before.oven &&
+    `the ${oven === null ? 'air fryer' : words.oven(oven)}`;
   const wait = formatMinutes(dish.waitMin);
   const waits = isMeat(dish)
     ? `${agree(dish, 'rests', 'rest')} ${wait} longer`

@@ -43,3 +43,17 @@ export function occupancy({ meal, dishes, turnUp }: Schedule): Stretch[][] {
     });
   });
 }
+
+/** Neighbouring stretches at the same temperatures, joined up. */
+export function temperatureRuns(stretches: Stretch[]) {
+  const runs: Stretch[] = [];
+  for (const stretch of stretches) {
+    const last = runs.at(-1);
+    if (last && last.tempsC.join() === stretch.tempsC.join()) {
+      last.to = stretch.to;
+    } else {
+      runs.push({ ...stretch });
+    }
+  }
+  return runs;
+}

@@ -27,12 +27,11 @@ export function choose(form: DishForm, change: Partial<Dish>): DishForm {
   return { ...form, minutes, dish: { ...form.dish, ...change } };
 }
 
+export type TempField = 'convTempC' | 'minTempC' | 'maxTempC';
+
 /** What the dish shared the oven at was worked out for its old temperature. */
-export const chooseTemp = (
-  form: DishForm,
-  field: 'convTempC' | 'minTempC' | 'maxTempC',
-  tempC: number,
-) => choose(form, { [field]: tempC, sharedTempC: null });
+export const chooseTemp = (form: DishForm, field: TempField, tempC: number) =>
+  choose(form, { [field]: tempC, sharedTempC: null });
 
 export function chooseMeat(
   form: DishForm,

@@ -1,4 +1,5 @@
 import { upsert } from '../collections';
+import { listOf, theDish } from '../format/words';
 import { ovenOf } from '../oven/needs';
 import type { Dish } from '../records/dish';
 import { LIMITS } from '../records/limits';
@@ -11,7 +12,7 @@ export const isFull = (meal: Meal) =>
   meal.dishes.length >= LIMITS.dishesPerPlan;
 
 /** The dishes that saving this one would switch between fan and conventional. */
-export function switchedBy({ plan, dishes }: Meal, dish: Dish) {
+function switchedBy({ plan, dishes }: Meal, dish: Dish) {
   const oven = ovenOf(dish, plan);
   return dishes.filter(
     other =>
@@ -20,6 +21,15 @@ export function switchedBy({ plan, dishes }: Meal, dish: Dish) {
       ovenOf(other, plan) === oven &&
       other.appliance !== dish.appliance,
   );
+}
+
+export function describeSwitch(meal: Meal, dish: Dish) {
+  const others = switchedBy(meal, dish).map(theDish);
+  return others.length > 0
+    ? `It is one oven, so this makes it ${dish.appliance} for ${listOf(
+        others,
+      )} too.`
+    : undefined;
 }
 
 /** The meal as it would be with this dish, for showing times before it is saved. */

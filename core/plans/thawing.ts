@@ -25,3 +25,9 @@ export const describeThaw = ({ dish, at, hours }: Thaw, uses24Hour: boolean) =>
     at,
     uses24Hour,
   )}. It needs ${hours} hours to thaw.`;
+
+export const describeMissedThaw = ({ dish, at }: Thaw, uses24Hour: boolean) =>
+  `Unless ${theDish(dish)} was in the fridge by ${formatDayAndTime(
+    at,
+    uses24Hour,
+  )}, it won't thaw there in time. These cooking times are safe only once it is fully thawed.`;

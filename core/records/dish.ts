@@ -29,7 +29,7 @@ export const ownStepSchema = z.object({
   text: field.text(LIMITS.textLength).min(1, { error: 'Say what to do.' }),
   from: z.enum(['start', 'serving']),
   /** Negative is before. */
-  offsetMin: z.int().min(-1440).max(1440),
+  offsetMin: z.int().min(-LIMITS.ownStepMin).max(LIMITS.ownStepMin),
   /** Worth doing when there is time, but dinner never waits for it. */
   optional: z.boolean().default(false),
 });

@@ -3,6 +3,7 @@ export const LIMITS = {
   textLength: 120,
   dishesPerPlan: 100,
   ownStepsPerDish: 20,
+  ownStepMin: 1440,
   plans: 1000,
   backupBytes: 50 * 1024 * 1024,
   airFryerKg: 2.5,
@@ -14,6 +15,7 @@ export const LIMITS = {
   waitMin: { min: 0, max: 240 },
   basteEveryMin: { min: 5, max: 600 },
   tempC: { min: 100, max: 250 },
+  voiceRate: { min: 0.5, max: 1.5 },
   /** In half-shelves, as is a dish's space. */
   ovenRoom: { min: 2, max: 8 },
   space: { min: 1, max: 8 },

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import * as field from './fields';
+import { LIMITS } from './limits';
 import { UNSTAMPED } from './meal';
 
 export const DEFAULT_APPLIANCES = ['conventional', 'fan', 'air_fryer'] as const;
 
 export const settingsSchema = z.object({
   voiceOn: z.boolean(),
-  voiceRate: z.number().min(0.5).max(1.5),
+  voiceRate: z.number().min(LIMITS.voiceRate.min).max(LIMITS.voiceRate.max),
   defaultAppliance: z.enum(DEFAULT_APPLIANCES),
   tempUnit: z.enum(['C', 'F']),
   weightUnit: z.enum(['kg', 'lb']),

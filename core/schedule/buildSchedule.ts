@@ -24,6 +24,9 @@ const ORDER: Record<StepKind, number> = {
 export const inCookingOrder = (a: PlannedStep, b: PlannedStep) =>
   byTime(a, b) || ORDER[a.kind] - ORDER[b.kind];
 
+export const stepsAndChecks = ({ steps, checks }: Schedule) =>
+  [...steps, ...checks].sort(inCookingOrder);
+
 export const serveTimeOf = (plan: Plan) =>
   Date.parse(plan.servingAt) + plan.lateOffsetMin * MINUTE;
 

@@ -2,7 +2,7 @@ import { formatMinutes } from '../format/clock';
 import { APPLIANCE_LABELS } from '../format/labels';
 import { capitalise, dotted, sentences } from '../format/words';
 import type { CookingRule } from '../records/cookingRule';
-import { isJoint, type Dish } from '../records/dish';
+import { isJoint, isMeat, type Dish } from '../records/dish';
 import { dialTemp } from './appliances';
 import { jointMinutes } from './cookTime';
 import type { TimedDish } from './types';
@@ -28,7 +28,14 @@ export function describeDish(
       : APPLIANCE_LABELS[dish.appliance],
     tempC !== null && `${words.temp(tempC, dish.appliance)}${thenHotter}`,
     formatMinutes(cookMin),
-    dish.waitMin > 0 && `waits ${formatMinutes(dish.waitMin)}`,
+  );
+}
+
+export function describeWait(dish: Dish) {
+  const wait = formatMinutes(dish.waitMin);
+  return (
+    dish.waitMin > 0 &&
+    (isMeat(dish) ? `Rests ${wait} longer` : `Kept warm for ${wait}`)
   );
 }
 

@@ -68,7 +68,8 @@ export function ovenSteps(
     );
     const after = inTheWay
       .filter(other => !clashes && other.timed.planned.to === at)
-      .map(other => other.timed);
+      .map(other => other.timed)
+      .filter(other => other.stage !== 'out');
     steps.push({
       id: isTurnUp ? turnUp.stepId : stepId(planId, null, 'preheat', key),
       kind: 'preheat',

@@ -53,7 +53,7 @@ export interface PlannedStep {
     turn: 'on' | 'up' | 'down';
     /** The first dish that needs the new temperature. */
     neededBy: TimedDish;
-    /** The dishes that come out just before. */
+    /** The dishes that have to come out first. */
     after: TimedDish[];
   };
 }

@@ -48,5 +48,5 @@ test('with the voice off, a screen reader is still told', async () => {
   await phone.run(changeSettings({ voiceOn: false }));
   await phone.moveTo('16:25');
   expect(heard(phone)).toEqual([]);
-  expect(phone.state.feedback.announcement).toContain('Chicken in');
+  expect(phone.state.feedback.announcement.text).toContain('Chicken in');
 });

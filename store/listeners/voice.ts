@@ -37,7 +37,7 @@ export function startVoice({
     }
     const line = spokenLine(due, schedule, selectDisplay(state));
     const { voiceOn, voiceRate } = selectSettings(state);
-    dispatch(stepsFellDue(line));
+    dispatch(stepsFellDue({ text: line, at: now }));
     if (voiceOn) {
       speaker.speak(line, voiceRate);
     }

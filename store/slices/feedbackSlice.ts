@@ -16,11 +16,17 @@ export interface Notice {
   offersUndo?: boolean;
 }
 
+/** `at` tells one baste from the next, which has the same words. */
+interface Announcement {
+  text: string;
+  at: number;
+}
+
 interface Feedback {
   notice: Notice | null;
   undo: Undo | null;
   /** The steps that last fell due, for a screen reader. */
-  announcement: string;
+  announcement: Announcement | null;
   /** The plan whose alert was last tapped. A new object for each tap. */
   tapped: { planId: string } | null;
 }
@@ -28,7 +34,7 @@ interface Feedback {
 const initialState: Feedback = {
   notice: null,
   undo: null,
-  announcement: '',
+  announcement: null,
   tapped: null,
 };
 
@@ -44,7 +50,7 @@ export const feedbackSlice = createSlice({
       ...state,
       undo: action.payload,
     }),
-    stepsFellDue: (state, action: PayloadAction<string>) => ({
+    stepsFellDue: (state, action: PayloadAction<Announcement>) => ({
       ...state,
       announcement: action.payload,
     }),

@@ -1,0 +1,14 @@
+import { createContext, useContext } from 'react';
+
+/** A context with no sensible default, and the hook that reads it. */
+export function requiredContext<Value>(name: string) {
+  const Context = createContext<Value | null>(null);
+  function useValue() {
+    const value = useContext(Context);
+    if (value === null) {
+      throw new Error(`This component must be inside ${name}.`);
+    }
+    return value;
+  }
+  return [Context, useValue] as const;
+}

@@ -1,0 +1,49 @@
+import { catchUp } from '../core/cooking/lateness';
+import { startOver } from '../core/cooking/status';
+import { reopen, SNOOZE_MIN, type DoneWhen } from '../core/cooking/stepActions';
+import type { ScheduledStep } from '../core/schedule/types';
+import {
+  completeSteps,
+  giveLonger,
+  leaveCooking,
+  shiftSchedule,
+  skipSteps,
+  snoozeSteps,
+  startCooking,
+} from '../store/actions/cookingActions';
+import { noticeChanged } from '../store/slices/feedbackSlice';
+import { usePlan } from './usePlan';
+import { useEdit } from './usePlanEdits';
+import { useAppDispatch } from './useStore';
+
+const idsOf = (steps: ScheduledStep[]) => steps.map(step => step.id);
+
+export function useCooking() {
+  const dispatch = useAppDispatch();
+  const edit = useEdit();
+  const { plan } = usePlan();
+  return {
+    start: (newServingAt?: number) =>
+      dispatch(startCooking(plan.id, newServingAt)),
+    startOver: () => edit(startOver),
+    leave: () => dispatch(leaveCooking()),
+
+    done: (steps: ScheduledStep[], when: DoneWhen) =>
+      dispatch(completeSteps(idsOf(steps), when)),
+    skip: (steps: ScheduledStep[]) => dispatch(skipSteps(idsOf(steps))),
+    snooze(steps: ScheduledStep[]) {
+      dispatch(snoozeSteps(idsOf(steps)));
+      dispatch(
+        noticeChanged({
+          text: `Snoozed for ${SNOOZE_MIN} min. Dinner hasn't moved.`,
+        }),
+      );
+    },
+    reopen: (step: ScheduledStep) => edit(meal => reopen(meal, step)),
+    needsLonger: (removal: ScheduledStep, moreMin: number) =>
+      dispatch(giveLonger(removal.id, moreMin)),
+
+    runLate: (lateMin: number) => dispatch(shiftSchedule(plan.id, lateMin)),
+    catchUp: () => edit(catchUp, { undoLabel: 'Catch up' }),
+  };
+}

@@ -1,0 +1,98 @@
+import { useEffect, useState } from 'react';
+import {
+  findRemedy,
+  moveToAirFryer,
+  waitingTooLong,
+  type Remedy,
+} from '../core/oven/remedy';
+import { resetOven, sortOven, type SortedMeal } from '../core/oven/sortOven';
+import type { Dish } from '../core/records/dish';
+import type { Meal } from '../core/records/meal';
+import { buildSchedule } from '../core/schedule/buildSchedule';
+import type { Schedule } from '../core/schedule/types';
+import { letScreenDraw } from './letScreenDraw';
+import { usePlan } from './usePlan';
+import { useEdit } from './usePlanEdits';
+import { useRules } from './useRules';
+import { useServices } from './useServices';
+import { useUndo } from './useUndo';
+
+export interface Proposal {
+  /** The schedule that it was worked out from. */
+  basis: Schedule;
+  /** Null if some dish fits no oven. */
+  sorted: (SortedMeal & { schedule: Schedule }) | null;
+  remedy: Remedy | null | 'looking';
+}
+
+/** Null while the planner is at work. `airFried` is a dish to try in the air fryer instead. */
+export function useOvenProposal(airFried: Dish | null): Proposal | null {
+  const { schedule: basis } = usePlan();
+  const { overrides } = useRules();
+  const { clock } = useServices();
+  const [proposal, setProposal] = useState<Proposal | null>(null);
+
+  useEffect(() => {
+    let isWanted = true;
+    const cookingAt = basis.meal.plan.status === 'cooking' ? clock.now() : null;
+    const meal = airFried
+      ? moveToAirFryer(basis.meal, airFried.id)
+      : basis.meal;
+
+    function* propose() {
+      setProposal(null);
+      yield;
+      const found = sortOven(meal, overrides, cookingAt);
+      const sorted = found && {
+        ...found,
+        schedule: buildSchedule(found.meal, overrides),
+      };
+      if (
+        sorted &&
+        (sorted.verdict !== 'works' ||
+          waitingTooLong(sorted.schedule).length > 0)
+      ) {
+        setProposal({ basis, sorted, remedy: 'looking' });
+        setProposal({
+          basis,
+          sorted,
+          remedy: yield* findRemedy(
+            buildSchedule(meal, overrides),
+            overrides,
+            cookingAt,
+          ),
+        });
+      } else {
+        setProposal({ basis, sorted, remedy: null });
+      }
+    }
+
+    async function runInSlices(work: Generator) {
+      while (isWanted && !work.next().done) {
+        await letScreenDraw();
+      }
+    }
+    runInSlices(propose());
+    return () => {
+      isWanted = false;
+    };
+  }, [basis, airFried, overrides, clock]);
+
+  return proposal?.basis === basis ? proposal : null;
+}
+
+const SORTING = 'Apply';
+
+export function useOvenEdits() {
+  const edit = useEdit();
+  const undo = useUndo(usePlan().plan.id);
+  return {
+    apply: (sorted: Meal) => edit(() => sorted, { undoLabel: SORTING }),
+    undoApply: undo?.what === SORTING ? undo.onPress : null,
+    reset: () =>
+      edit(resetOven, {
+        say: 'Every dish is back at its own temperature.',
+        undoLabel: 'Reset',
+      }),
+  };
+}

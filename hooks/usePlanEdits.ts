@@ -1,0 +1,58 @@
+import {
+  changeDish,
+  describeSwitch,
+  moveDish,
+  removeDish,
+  saveDish,
+} from '../core/plans/editDishes';
+import {
+  setDetails,
+  setReminders,
+  setServingTime,
+  type PlanDetails,
+} from '../core/plans/planDetails';
+import type { Dish } from '../core/records/dish';
+import { askForAlerts } from '../store/actions/alertActions';
+import {
+  changeMeal,
+  type EditOptions,
+  type MealEdit,
+} from '../store/actions/changeMeal';
+import { usePlan } from './usePlan';
+import { useAppDispatch } from './useStore';
+
+export function useEdit() {
+  const dispatch = useAppDispatch();
+  const { plan } = usePlan();
+  return (edit: MealEdit, options?: EditOptions) =>
+    dispatch(changeMeal(plan.id, edit, options));
+}
+
+export function usePlanEdits() {
+  const dispatch = useAppDispatch();
+  const edit = useEdit();
+  const { meal: shown } = usePlan();
+  return {
+    setDetails: (details: PlanDetails) =>
+      edit(meal => setDetails(meal, details)),
+    setServingTime: (at: number) => edit(meal => setServingTime(meal, at)),
+    setReminders(isOn: boolean) {
+      edit(meal => setReminders(meal, isOn));
+      if (isOn) {
+        dispatch(askForAlerts());
+      }
+    },
+    saveDish: (dish: Dish) =>
+      edit(meal => saveDish(meal, dish), { say: describeSwitch(shown, dish) }),
+    saveDishes: (dishes: Dish[]) => edit(meal => dishes.reduce(saveDish, meal)),
+    markThawed: (dish: Dish) =>
+      edit(meal => changeDish(meal, dish.id, { frozen: false })),
+    moveDish: (from: number, to: number) =>
+      edit(meal => moveDish(meal, from, to)),
+    removeDish: (dish: Dish) =>
+      edit(meal => removeDish(meal, dish.id), {
+        say: `${dish.name} deleted.`,
+        undoLabel: 'Delete',
+      }),
+  };
+}

@@ -1,0 +1,98 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Check from 'lucide-react-native/icons/check';
+import { Pressable, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import TextButton from '../../components/TextButton';
+import type { Call } from '../../core/cooking/agenda';
+import {
+  canSkip,
+  describeCall,
+  doneLabel,
+} from '../../core/cooking/describeCall';
+import { describeStep } from '../../core/schedule/describeStep';
+import type { ScheduledStep } from '../../core/schedule/types';
+import { useCooking } from '../../hooks/useCooking';
+import { usePlan } from '../../hooks/usePlan';
+import Countdown from './Countdown';
+import NeedsLonger from './NeedsLonger';
+import { useDone } from './useDone';
+
+interface CallCardProps {
+  call: Call;
+  now: number;
+  onPick: (step: ScheduledStep) => void;
+}
+
+export default function CallCard({ call, now, onPick }: CallCardProps) {
+  const { words } = usePlan();
+  const { skip, snooze } = useCooking();
+  const done = useDone();
+  const { steps } = call;
+  // A busy minute is set smaller, so that Done stays within reach.
+  const isBusy = steps.length > 1;
+
+  return (
+    <Card testID="current-step" className="gap-2 px-4 pb-4">
+      <View className="min-h-12 flex-row items-center justify-between gap-3">
+        <AppText variant="label" tone="muted" className="flex-1">
+          {describeCall(call, words, now)}
+        </AppText>
+        {steps.every(canSkip) && (
+          <TextButton label="Skip" onPress={() => skip(steps)} />
+        )}
+      </View>
+      <Countdown to={call.at} />
+      {steps.map(step => {
+        const { title, body } = describeStep(step, words);
+        return (
+          <Pressable
+            key={step.id}
+            role="button"
+            onPress={() => onPick(step)}
+            className="min-h-12 active:opacity-60"
+          >
+            <AppText
+              variant={steps.length > 2 ? 'heading' : 'step'}
+              className="text-center"
+            >
+              {title}
+            </AppText>
+            <AppText
+              variant={isBusy ? 'body' : 'large'}
+              tone="muted"
+              className="text-center"
+            >
+              {body}
+            </AppText>
+          </Pressable>
+        );
+      })}
+      <View className="gap-3 pt-2">
+        <ButtonRow>
+          <Button
+            variant="quiet"
+            size="knuckle"
+            icon={AlarmClock}
+            label="Snooze"
+            onPress={() => snooze(steps)}
+            className="grow"
+          />
+          <Button
+            size="knuckle"
+            icon={Check}
+            label={doneLabel(steps)}
+            onPress={() => done.press(steps)}
+            className="grow-[4]"
+          />
+        </ButtonRow>
+        {steps.map(step => (
+          <NeedsLonger key={step.id} step={step} namesDish={isBusy} />
+        ))}
+      </View>
+      {done.question}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import ChartNoAxesGantt from 'lucide-react-native/icons/chart-no-axes-gantt';
+import List from 'lucide-react-native/icons/list';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
+import { View } from 'react-native';
+import Header from '../../components/Header';
+import IconButton from '../../components/IconButton';
+import Screen from '../../components/Screen';
+import { isJoint } from '../../core/records/dish';
+import type { ScheduledStep } from '../../core/schedule/types';
+import type { ScreenProps } from '../../navigation/routes';
+import CookButton from '../cooking/CookButton';
+import StepSheet from '../cooking/StepSheet';
+import Chart from './Chart';
+import StepList from './StepList';
+import { useViewport } from './useViewport';
+import WeightSheet from './WeightSheet';
+
+export default function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
+  const [asList, setAsList] = useState(route.params.asList ?? false);
+  const [picked, setPicked] = useState<ScheduledStep | null>(null);
+  const viewport = useViewport();
+  const dish = picked?.timed?.dish;
+  const close = () => setPicked(null);
+
+  return (
+    <Screen
+      isWide={!asList}
+      header={
+        <Header title={asList ? 'All steps' : 'Timeline'}>
+          <IconButton
+            icon={asList ? ChartNoAxesGantt : List}
+            label={asList ? 'Show as a chart' : 'Show as a list'}
+            onPress={() => setAsList(!asList)}
+          />
+        </Header>
+      }
+      footer={
+        <View className="flex-row flex-wrap items-center gap-2">
+          {!asList && (
+            <IconButton
+              icon={ZoomOut}
+              label="Zoom out"
+              onPress={viewport.zoomOut}
+            />
+          )}
+          {!asList && (
+            <IconButton
+              icon={ZoomIn}
+              label="Zoom in"
+              onPress={viewport.zoomIn}
+            />
+          )}
+          <CookButton />
+        </View>
+      }
+    >
+      {asList ? (
+        <StepList onPick={setPicked} />
+      ) : (
+        <Chart viewport={viewport} onPick={setPicked} />
+      )}
+      {picked &&
+        (!asList && dish && isJoint(dish) ? (
+          <WeightSheet joint={dish} step={picked} onClose={close} />
+        ) : (
+          <StepSheet step={picked} onClose={close} />
+        ))}
+    </Screen>
+  );
+}
