@@ -3,7 +3,7 @@ import type { Stay } from './draft';
 import type { OvenDish } from './types';
 
 const COST_PER_STALE_MIN = 5;
-const COST_PER_DEGREE = 0.5;
+const COST_PER_TEN_C = 5;
 
 /** What the search will pay to keep a wait within what a dish can record. */
 const OVERLONG_WAIT = 200;
@@ -16,19 +16,16 @@ export const FUSS = {
   secondOven: 2 ** -22,
 };
 
-function waitCost(dish: OvenDish, endMin: number) {
-  const waitMin = endMin - dish.restMin;
-  return waitMin <= dish.maxWaitMin
+/** What a dish pays for coming out at `endMin`. Its rest is free. */
+export function waitCost({ restMin, maxWaitMin }: OvenDish, endMin: number) {
+  const waitMin = endMin > restMin ? endMin - restMin : 0;
+  return waitMin <= maxWaitMin
     ? waitMin
-    : dish.maxWaitMin + (waitMin - dish.maxWaitMin) * COST_PER_STALE_MIN;
+    : maxWaitMin + (waitMin - maxWaitMin) * COST_PER_STALE_MIN;
 }
 
-/** The least that a dish pays for coming out at `endMin` or earlier. */
-export const leastWaitCost = (dish: OvenDish, endMin: number) =>
-  endMin > dish.restMin ? waitCost(dish, endMin) : 0;
-
 export const tempCost = (dish: OvenDish, tempC: number) =>
-  Math.abs(tempC - dish.tempC) * COST_PER_DEGREE;
+  (Math.abs(tempC - dish.tempC) * COST_PER_TEN_C) / 10;
 
 export const costOf = ({ dish, endMin, inC, outC }: Stay) =>
   waitCost(dish, endMin) + Math.max(tempCost(dish, inC), tempCost(dish, outC));

@@ -4,6 +4,10 @@ import { firstDrafts } from './firstDrafts';
 import { Search } from './search';
 import type { OvenMenu } from './types';
 
+// How much of the step cap a try may use before its delay is ruled too short.
+const ON_TIME_SHARE = 1 / 2;
+const DELAYED_SHARE = 1 / 4;
+
 const delayed = (
   menu: OvenMenu,
   timeLeftMin: number,
@@ -40,23 +44,30 @@ function ampleDelayMin({ dishes }: OvenMenu, timeLeftMin: number) {
   return roundUpTo(Math.max(0, neededMin - nowMin), STEP_MIN);
 }
 
-/** The least delay at which a plan turns up, found by halving, and the search that found it. */
-export function searchAtLeastDelay(menu: OvenMenu, stepsPerTry: number) {
+/**
+ * The least delay at which a plan is found, and the search that found it. What
+ * fits one delay fits any longer one, so the range can be halved.
+ */
+export function searchAtLeastDelay(menu: OvenMenu, maxSteps: number) {
   const { timeLeftMin } = menu;
-  if (timeLeftMin === undefined) {
-    return { search: new Search(firstDrafts(menu)), delayMin: 0 };
+  const onTime = { search: new Search(firstDrafts(menu)), delayMin: 0 };
+  if (
+    timeLeftMin === undefined ||
+    onTime.search.findAny(maxSteps * ON_TIME_SHARE)
+  ) {
+    return onTime;
   }
   const searchAt = (delayMin: number) => ({
     search: new Search(firstDrafts(delayed(menu, timeLeftMin, delayMin))),
     delayMin,
   });
   let enough = searchAt(ampleDelayMin(menu, timeLeftMin));
-  let tooLittleMin = -STEP_MIN;
+  let tooLittleMin = 0;
   while (enough.delayMin - tooLittleMin > STEP_MIN) {
     const middle = searchAt(
       roundUpTo((tooLittleMin + enough.delayMin) / 2, STEP_MIN),
     );
-    if (middle.search.findAny(stepsPerTry)) {
+    if (middle.search.findAny(maxSteps * DELAYED_SHARE)) {
       enough = middle;
     } else {
       tooLittleMin = middle.delayMin;

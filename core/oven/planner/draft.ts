@@ -1,5 +1,5 @@
 import type { TurnUp } from '../../records/plan';
-import { roundUpTo, STEP_MIN } from '../../time';
+import type { Shelves } from './shelves';
 import type { Tray } from './trays';
 import type { OvenDish } from './types';
 
@@ -30,6 +30,8 @@ export interface Rider {
 export interface OpenTurnUp {
   fromC: number;
   riders: Rider[];
+  /** A rider will be in by this time, however the turn-up falls. */
+  ridersInMin: number;
 }
 
 /** What is settled about an oven before the search begins. */
@@ -50,11 +52,10 @@ export interface OvenDraft {
   oven: Oven;
   /** `OFF` until one is chosen. */
   tempC: number;
-  /** Nothing has been placed at this temperature yet. */
+  /** Nothing has been placed at this temperature yet, so a dish must come next. */
   justSet: boolean;
-  /** From when each half-shelf is free, in ascending order. Riders' are left out. */
-  shelves: number[];
-  /** From when the oven is empty, riders aside. */
+  shelves: Shelves;
+  /** From when the oven can be empty, riders aside. */
   emptyMin: number;
   openTurnUp: OpenTurnUp | null;
   /** The own temperatures of its meats, to which a hotter meat may drop. */
@@ -81,41 +82,6 @@ export const isComplete = (draft: Draft) =>
 export const canUse = (tray: Tray, oven: Oven) =>
   tray.dish.space <= oven.room && (tray.onlyOven ?? oven.index) === oven.index;
 
-/** The closest to serving that a dish can come out of a shelf that is free from `freeMin`. */
-export const endOnShelf = ({ restMin }: OvenDish, freeMin: number) =>
-  freeMin > restMin
-    ? restMin + roundUpTo(freeMin - restMin, STEP_MIN)
-    : restMin;
-
-/**
- * The shelves that a dish leaves to others. Dishes are placed in order of their
- * ends, so none of these is of any use closer to serving than `endMin`.
- */
-export function shelvesBeside(
-  shelves: number[],
-  space: number,
-  endMin: number,
-) {
-  const others = shelves.slice(space);
-  for (let i = 0; i < others.length && others[i]! < endMin; i++) {
-    others[i] = endMin;
-  }
-  return others;
-}
-
-/** Adds a stay's own shelves, which are free from its start. */
-export function withShelvesOf({ dish, startMin }: Stay, others: number[]) {
-  const shelves = others.slice();
-  for (let added = 0; added < dish.space; added++) {
-    let i = shelves.length;
-    for (; i > 0 && shelves[i - 1]! > startMin; i--) {
-      shelves[i] = shelves[i - 1]!;
-    }
-    shelves[i] = startMin;
-  }
-  return shelves;
-}
-
 export const withOven = (draft: Draft, changed: OvenDraft) =>
   draft.ovens.map(at => (at.oven === changed.oven ? changed : at));
 
@@ -124,28 +90,3 @@ export function without<T>(items: T[], item: T) {
   rest.splice(items.indexOf(item), 1);
   return rest;
 }
-
-const NONE = 0xffff;
-
-/** Equal for two drafts that can be finished in just the same ways. */
-export function situationOf({ remaining, ovens }: Draft) {
-  // One character for each number is much quicker to build than a joined list.
-  const { fromCharCode: pack } = String;
-  let situation = pack.apply(null, remaining.map(trayCode));
-  for (let i = 0; i < ovens.length; i++) {
-    const { oven, tempC, justSet, emptyMin, shelves, meatTemps, openTurnUp } =
-      ovens[i]!;
-    situation +=
-      pack(NONE, oven.index, tempC, Number(justSet), emptyMin, shelves.length) +
-      pack.apply(null, shelves) +
-      pack.apply(null, meatTemps);
-    if (openTurnUp) {
-      situation += pack(NONE, openTurnUp.fromC);
-      for (const { tray, endMin } of openTurnUp.riders) {
-        situation += pack(tray.index, endMin);
-      }
-    }
-  }
-  return situation;
-}
-const trayCode = (tray: Tray) => tray.index * 3 + (tray.onlyOven ?? 2);

@@ -30,6 +30,7 @@ function describeOven(
   const room = menu.ovens[index]!;
   const readyMin =
     (menu.timeLeftMin ?? Infinity) - (inside.length === 0 ? PREHEAT_MIN : 0);
+  // The dial can't move until a dish is out or riding, nor in the past.
   const clearOf = (stay: Stay) =>
     Math.min(readyMin, riders.includes(stay) ? Infinity : stay.endMin) -
     SETTLE_MIN;

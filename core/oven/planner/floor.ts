@@ -1,39 +1,49 @@
 import { SETTLE_MIN } from '../heat';
-import { leastWaitCost, tempCost } from './cost';
+import { tempCost, waitCost } from './cost';
 import { canUse, OFF, type OvenDraft } from './draft';
+import { freeFor, HELD } from './shelves';
 import type { Tray } from './trays';
 
-// The least that unplaced dishes can cost, each as if it had the rest of the
-// oven to itself. Infinity means that it no longer fits the time left.
+// The least that unplaced dishes can cost, each as if it were the only one
+// left. Infinity means that a dish no longer fits at all.
 
-function costFrom(freeMin: number, tempC: number, tray: Tray, at: OvenDraft) {
+function floorAt(tempC: number, tray: Tray, freeMin: number, readyMin: number) {
   const setting = tray.settings.get(tempC);
-  return setting && freeMin + setting.cookMin <= at.oven.readyAt.get(tempC)!
-    ? setting.cost + leastWaitCost(tray.dish, freeMin)
+  return setting && freeMin !== HELD && freeMin + setting.cookMin <= readyMin
+    ? setting.cost + waitCost(tray.dish, freeMin)
+    : Infinity;
+}
+
+/** At a temperature of its choosing, before all that the oven holds so far. */
+function floorBeforeAll({ dish, shortestMin }: Tray, at: OvenDraft) {
+  const firstInMin = at.openTurnUp
+    ? Math.max(at.openTurnUp.ridersInMin, at.emptyMin + SETTLE_MIN)
+    : at.emptyMin;
+  const freeMin = at.tempC === OFF ? 0 : firstInMin + SETTLE_MIN;
+  return freeMin + shortestMin <= at.oven.readyMin
+    ? waitCost(dish, freeMin)
     : Infinity;
 }
 
 function floorIn(at: OvenDraft, tray: Tray) {
   const { dish } = tray;
-  const { oven, openTurnUp: open } = at;
+  const open = at.openTurnUp;
+  const freeMin = freeFor(dish, at.shelves);
   if (dish.alreadyIn) {
     const mayRide =
       at.tempC === OFF ||
-      (open?.fromC === dish.alreadyIn.tempC && dish.space <= at.shelves.length);
-    return mayRide ? leastWaitCost(dish, tray.leastEndMin) : Infinity;
+      (open?.fromC === dish.alreadyIn.tempC && freeMin !== HELD);
+    return mayRide ? waitCost(dish, tray.leastEndMin) : Infinity;
   }
-  const changeMin = at.tempC === OFF ? 0 : at.emptyMin + SETTLE_MIN;
-  let least =
-    changeMin + tray.shortestMin <= oven.readyMin
-      ? leastWaitCost(dish, open ? changeMin + SETTLE_MIN : changeMin)
-      : Infinity;
-  const freeMin = at.shelves[dish.space - 1];
-  if (freeMin !== undefined) {
-    least = Math.min(least, costFrom(freeMin, at.tempC, tray, at));
-  }
-  return open
-    ? Math.min(least, costFrom(changeMin, open.fromC, tray, at))
-    : least;
+  // A rider goes in as soon as the oven is ready at the lower temperature.
+  const readyMin = at.oven.readyAt.get(open ? open.fromC : at.tempC)!;
+  return Math.min(
+    floorBeforeAll(tray, at),
+    floorAt(at.tempC, tray, freeMin, readyMin),
+    open
+      ? floorAt(open.fromC, tray, at.emptyMin + SETTLE_MIN, readyMin)
+      : Infinity,
+  );
 }
 
 export function trayFloor(tray: Tray, ovens: OvenDraft[]) {
@@ -47,15 +57,17 @@ export function trayFloor(tray: Tray, ovens: OvenDraft[]) {
   return least;
 }
 
+/** For the riders of an open turn-up, which aren't in the draft's score yet. */
 export function ridersFloor({ openTurnUp: open, tempC, emptyMin }: OvenDraft) {
-  return open
-    ? open.riders.reduce((sum, { tray, endMin }) => {
-        const { cost, cookMin } = tray.settings.get(open.fromC)!;
-        return (
-          sum +
-          Math.max(cost, tempCost(tray.dish, tempC)) +
-          leastWaitCost(tray.dish, Math.max(endMin, emptyMin - cookMin))
-        );
-      }, 0)
-    : 0;
+  if (!open) {
+    return 0;
+  }
+  return open.riders.reduce((sum, { tray: { dish, settings }, endMin }) => {
+    const { cost, cookMin } = settings.get(open.fromC)!;
+    return (
+      sum +
+      Math.max(cost, tempCost(dish, tempC)) +
+      waitCost(dish, Math.max(endMin, emptyMin - cookMin))
+    );
+  }, 0);
 }

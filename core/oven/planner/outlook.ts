@@ -1,61 +1,40 @@
-import { SETTLE_MIN } from '../heat';
-import { leastWaitCost } from './cost';
-import { LOOKAHEAD, type Draft, type OvenDraft } from './draft';
+import { LOOKAHEAD, type Draft } from './draft';
+import { dryRun } from './dryRun';
 import { ridersFloor, trayFloor } from './floor';
 
 export interface Outlook {
   draft: Draft;
-  /** No way of finishing the draft scores less. */
-  floor: number;
-  /** What finishing it is likely to score, once dishes queue for shelves. */
+  /** What finishing the draft is likely to score. The lowest is tried first. */
   guess: number;
+  /** The best that can be hoped for. The draft is dropped once a plan does as well. */
+  hope: number;
 }
 
-/** From when each half-shelf of the kitchen is free, roughly, in ascending order. */
-function allShelves(ovens: OvenDraft[]) {
-  let shelves: number[] = [];
-  for (const at of ovens) {
-    shelves = shelves.concat(at.shelves);
-    at.openTurnUp?.riders.forEach(({ tray, endMin }) => {
-      const startMin = Math.max(
-        at.emptyMin + 2 * SETTLE_MIN,
-        endMin + tray.dish.cookMin,
-      );
-      for (let k = 0; k < tray.dish.space; k++) {
-        shelves.push(startMin);
-      }
-    });
-  }
-  return shelves.sort((a, b) => a - b);
-}
+// The floor ignores that dishes queue for shelves, so it is seldom reached.
+// Hoping for a little less than it halves the steps on a family menu, and
+// hardly ever loses the best plan.
+const DOUBT = 0.2;
 
-/** Null for a draft that can't be finished for less than `toBeat`. */
+/** Steers the search towards drafts that fit the time left. */
+const GUESS_PER_LATE_MIN = 20;
+
+/** Null for a draft with no hope of scoring less than `toBeat`. */
 export function outlookOf(draft: Draft, toBeat: number): Outlook | null {
-  const { ovens, remaining } = draft;
-  const count = Math.min(LOOKAHEAD, remaining.length);
-  const floors: number[] = [];
-  let floor = ovens.reduce((sum, at) => sum + ridersFloor(at), draft.score);
-  for (let i = 0; i < count && floor < toBeat; i++) {
-    floors[i] = trayFloor(remaining[i]!, ovens);
-    floor += floors[i]!;
+  const { ovens } = draft;
+  const trays = draft.remaining.slice(0, LOOKAHEAD);
+  const committed = ovens.reduce(
+    (sum, at) => sum + ridersFloor(at),
+    draft.score,
+  );
+  let floor = committed;
+  for (let i = 0; i < trays.length && floor < toBeat; i++) {
+    floor += trayFloor(trays[i]!, ovens);
   }
   if (floor >= toBeat) {
     return null;
   }
-  const shelves = allShelves(ovens);
-  let guess = floor;
-  let used = 1;
-  let total = shelves[0]!;
-  for (let i = 0; i < count; i++) {
-    const { dish, shortestMin } = remaining[i]!;
-    const half = (dish.space * shortestMin) / 2;
-    total += half;
-    while (used < shelves.length && shelves[used]! * used < total) {
-      total += shelves[used++]!;
-    }
-    const queued = leastWaitCost(dish, total / used - shortestMin / 2);
-    guess += Math.max(0, queued - floors[i]!);
-    total += half;
-  }
-  return { draft, floor, guess };
+  const { cost, lateMin } = dryRun(ovens, trays);
+  const hope = floor + DOUBT * Math.max(0, committed + cost - floor);
+  const guess = committed + cost + lateMin * GUESS_PER_LATE_MIN;
+  return hope < toBeat ? { draft, guess, hope } : null;
 }

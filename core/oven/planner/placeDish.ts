@@ -1,31 +1,40 @@
 import { STEP_MIN } from '../../time';
+import { SETTLE_MIN } from '../heat';
 import { scoreOf } from './cost';
 import {
   canUse,
-  endOnShelf,
-  shelvesBeside,
   without,
   withOven,
-  withShelvesOf,
   type Draft,
   type Oven,
   type OvenDraft,
   type Stay,
 } from './draft';
+import { endOnShelf, freeFor, HELD, withDish } from './shelves';
 import type { Tray } from './trays';
-import { hasRoom, startsInTime } from './underway';
+import { earliestStartMin, earliestTurnUpMin, hasRoom } from './underway';
 
 /** The stay closest to serving at the oven's present temperature, if there is one. */
 function latestSlot(
   { index, dish, settings }: Tray,
-  { oven, tempC, shelves }: OvenDraft,
+  { oven, tempC, shelves, openTurnUp }: OvenDraft,
 ) {
   const cookMin = settings.get(tempC)?.cookMin;
-  const freeMin = shelves[dish.space - 1];
-  if (cookMin === undefined || freeMin === undefined || dish.alreadyIn) {
+  const freeMin = freeFor(dish, shelves);
+  if (cookMin === undefined || freeMin === HELD || dish.alreadyIn) {
     return null;
   }
-  for (let endMin = endOnShelf(dish, freeMin); ; endMin += STEP_MIN) {
+  const lastEndMin =
+    Math.min(
+      earliestStartMin(oven, dish, tempC),
+      openTurnUp ? earliestTurnUpMin(oven) - SETTLE_MIN : Infinity,
+    ) - cookMin;
+  for (
+    let endMin = endOnShelf(dish, freeMin);
+    endMin <= lastEndMin;
+    endMin += STEP_MIN
+  ) {
+    const startMin = endMin + cookMin;
     const stay: Stay = {
       index,
       dish,
@@ -34,19 +43,14 @@ function latestSlot(
       outC: tempC,
       endMin,
       cookMin,
-      startMin: endMin + cookMin,
+      startMin,
     };
-    if (!startsInTime(stay, oven)) {
-      return null;
-    }
-    const filled = withShelvesOf(
-      stay,
-      shelvesBeside(shelves, dish.space, endMin),
-    );
+    const filled = withDish(shelves, dish.space, endMin, startMin);
     if (hasRoom(stay, oven, filled)) {
       return { stay, shelves: filled };
     }
   }
+  return null;
 }
 
 /** A meat only drops to `tempC` for a cooler meat in its oven, so one must follow it there. */

@@ -3,8 +3,11 @@ import type { Draft } from './draft';
 import { searchAtLeastDelay } from './delay';
 import type { OvenMenu, OvenPlan } from './types';
 
-export const FULL_STEPS = 20000;
-export const QUICK_STEPS = 1000;
+// Steps and never the clock end the search, so a menu always gets the same plan.
+export const FULL_STEPS = 8000;
+
+/** For a rough cost, when many variations of a menu are being compared. */
+export const QUICK_STEPS = 600;
 
 function toPlan({ stays, turnUp }: Draft, delayMin: number): OvenPlan {
   return {
@@ -22,6 +25,11 @@ function toPlan({ stays, turnUp }: Draft, delayMin: number): OvenPlan {
   };
 }
 
+/**
+ * The cheapest plan found that fits the menu into its ovens. Null if a dish is
+ * too big for them, or if dishes already in leave no way to be on time and
+ * there is no `timeLeftMin` to delay. `search.ts` is the place to start reading.
+ */
 export function planOvens(
   menu: OvenMenu,
   maxSteps = FULL_STEPS,

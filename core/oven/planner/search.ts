@@ -1,6 +1,7 @@
-import { isComplete, situationOf, type Draft } from './draft';
+import { isComplete, type Draft } from './draft';
 import { nextDrafts } from './moves';
 import { outlookOf, type Outlook } from './outlook';
+import { situationOf } from './situation';
 
 /** All that grows from one first draft. Each gets an equal share of the search. */
 interface Branch {
@@ -75,8 +76,8 @@ export class Search {
       // Passing over dead ends is what makes the very first sweep end in a plan.
       let moves: Draft[] = [];
       while (moves.length === 0 && queue.length > 0) {
-        const { draft, floor } = queue.pop()!;
-        moves = floor < this.toBeat ? nextDrafts(draft) : [];
+        const { draft, hope } = queue.pop()!;
+        moves = hope < this.toBeat ? nextDrafts(draft) : [];
       }
       moves.forEach(draft => this.consider(branch, depth + 1, draft));
     }

@@ -1,31 +1,58 @@
+import type { TurnUp } from '../../records/plan';
 import { STEP_MIN } from '../../time';
 import { minutesThroughTurnUp, SETTLE_MIN } from '../heat';
-import type { TurnUp } from '../../records/plan';
-import { scoreOf } from './cost';
+import { FUSS, scoreOf } from './cost';
 import {
-  endOnShelf,
-  shelvesBeside,
   without,
   withOven,
-  withShelvesOf,
   type Draft,
   type OpenTurnUp,
   type OvenDraft,
   type Rider,
   type Stay,
 } from './draft';
+import { endOnShelf, freeFor, HELD, occupy, withDish } from './shelves';
 import type { Tray } from './trays';
-import { hasRoom, startsInTime } from './underway';
+import { earliestStartMin, earliestTurnUpMin, hasRoom } from './underway';
 
-// Drafting backwards meets the hot end of a turn-up first. Riders hold their
-// shelves while the hot dishes are placed, and learn their starts once the
-// turn-up is given its minute.
+// Drafting backwards meets the hot end of a turn-up first. Its two temperatures
+// are chosen, then riders hold their shelves while the hot dishes are placed,
+// and last the turn-up gets its minute, which gives the riders their starts.
 
-export const canRide = ({ dish, settings }: Tray, fromC: number, toC: number) =>
+const canRide = ({ dish, settings }: Tray, fromC: number, toC: number) =>
   !dish.isMeat &&
-  fromC < toC &&
   toC <= dish.maxTempC &&
   (settings.get(fromC)?.cookMin ?? 0) > SETTLE_MIN;
+
+/** The move that chooses what an oven is turned up from and to. */
+export function openTurnUps(draft: Draft, at: OvenDraft, trays: Tray[]) {
+  const temps = [...at.oven.readyAt.keys()];
+  // Going hotter than any recipe asks only pays when time is short.
+  const hottestC =
+    at.oven.readyMin === Infinity
+      ? Math.max(...trays.map(tray => tray.dish.tempC))
+      : Infinity;
+  const drafts: Draft[] = [];
+  for (const toC of temps.filter(tempC => tempC <= hottestC)) {
+    for (const fromC of temps.filter(tempC => tempC < toC)) {
+      const able = trays.filter(tray => canRide(tray, fromC, toC));
+      if (able.length > 0) {
+        const ridersInMin = Math.min(...able.map(tray => tray.shortestMin));
+        drafts.push({
+          ...draft,
+          ovens: withOven(draft, {
+            ...at,
+            tempC: toC,
+            justSet: true,
+            openTurnUp: { fromC, riders: [], ridersInMin },
+          }),
+          score: draft.score + FUSS.temperatureChange,
+        });
+      }
+    }
+  }
+  return drafts;
+}
 
 /** Dishes already in come first, since the others must fit around them. */
 const inTimingOrder = (a: Rider, b: Rider) =>
@@ -36,30 +63,27 @@ const inTimingOrder = (a: Rider, b: Rider) =>
 export function addRider(
   draft: Draft,
   at: OvenDraft,
-  { fromC, riders }: OpenTurnUp,
+  open: OpenTurnUp,
   tray: Tray,
 ): Draft[] {
-  const freeMin = at.shelves[tray.dish.space - 1];
-  if (freeMin === undefined || !canRide(tray, fromC, at.tempC)) {
+  const { dish } = tray;
+  const freeMin = freeFor(dish, at.shelves);
+  if (freeMin === HELD || !canRide(tray, open.fromC, at.tempC)) {
     return [];
   }
-  const endMin = endOnShelf(tray.dish, Math.max(freeMin, tray.leastEndMin));
-  return [
-    {
-      ...draft,
-      ovens: withOven(draft, {
-        ...at,
-        justSet: false,
-        shelves: shelvesBeside(at.shelves, tray.dish.space, endMin),
-        emptyMin: Math.max(at.emptyMin, endMin),
-        openTurnUp: {
-          fromC,
-          riders: [...riders, { tray, endMin }].sort(inTimingOrder),
-        },
-      }),
-      remaining: without(draft.remaining, tray),
+  const endMin = endOnShelf(dish, Math.max(freeMin, tray.leastEndMin));
+  const ovens = withOven(draft, {
+    ...at,
+    justSet: false,
+    shelves: withDish(at.shelves, dish.space, endMin, HELD),
+    emptyMin: Math.max(at.emptyMin, endMin),
+    openTurnUp: {
+      fromC: open.fromC,
+      riders: [...open.riders, { tray, endMin }].sort(inTimingOrder),
+      ridersInMin: Math.max(open.ridersInMin, endMin + tray.shortestMin),
     },
-  ];
+  });
+  return [{ ...draft, ovens, remaining: without(draft.remaining, tray) }];
 }
 
 /**
@@ -67,25 +91,21 @@ export function addRider(
  * already in comes out as soon as it is done, and any other as late as it can.
  */
 function rideStay(rider: Rider, inC: number, turnUp: TurnUp) {
-  const { index, dish, shortestMin } = rider.tray;
+  const { index, dish } = rider.tray;
   const { oven, tempC: outC, beforeServingMin: turnUpMin } = turnUp;
   let stay: Stay | null = null;
-  let endMin = rider.endMin;
-  for (; endMin < turnUpMin; endMin += STEP_MIN) {
+  for (let endMin = rider.endMin; endMin < turnUpMin; endMin += STEP_MIN) {
     const cookMin = minutesThroughTurnUp(dish, inC, outC, turnUpMin - endMin);
-    const startMin = dish.alreadyIn?.startMin ?? endMin + cookMin;
-    if (endMin + cookMin > startMin) {
-      return stay;
-    }
-    if (endMin + cookMin > turnUpMin) {
+    const dueInMin = endMin + cookMin;
+    const startMin = dish.alreadyIn?.startMin ?? dueInMin;
+    if (dueInMin > turnUpMin && dueInMin <= startMin) {
       stay = { index, dish, oven, inC, outC, endMin, cookMin, startMin };
       if (!dish.alreadyIn) {
-        return stay;
+        break;
       }
     }
   }
-  const isDoneBeforeTurnUp = stay && endMin + shortestMin <= stay.startMin;
-  return isDoneBeforeTurnUp ? null : stay;
+  return stay;
 }
 
 function turnUpAt(
@@ -101,15 +121,17 @@ function turnUpAt(
     beforeServingMin: minute,
   };
   const stays = [...draft.stays];
-  let shelves = at.shelves.map(() => minute);
+  const shelves = at.shelves.map(() => minute);
   let { score } = draft;
   for (const rider of riders) {
     const stay = rideStay(rider, fromC, turnUp);
     if (!stay) {
       return [];
     }
-    shelves = withShelvesOf(stay, shelves);
-    const fits = startsInTime(stay, oven) && hasRoom(stay, oven, shelves);
+    occupy(shelves, stay.dish.space, stay.startMin);
+    const fits =
+      stay.startMin <= earliestStartMin(oven, stay.dish, fromC) &&
+      hasRoom(stay, oven, shelves);
     if (!fits && !stay.dish.alreadyIn) {
       return [];
     }
@@ -131,23 +153,20 @@ function turnUpAt(
  * dishes, or earlier, which speeds the riders up.
  */
 export function timeTurnUp(draft: Draft, at: OvenDraft, open: OpenTurnUp) {
-  const latestMin = at.emptyMin + SETTLE_MIN;
-  const earliestMin = Math.min(at.oven.readyMin, ...at.oven.vacatedMin);
-  const lastRiderInMin = Math.min(
-    ...open.riders.map(
-      ({ tray, endMin }) =>
-        tray.dish.alreadyIn?.startMin ?? endMin + tray.shortestMin,
-    ),
-  );
-  const minutes = [latestMin];
-  for (
-    let minute = latestMin + STEP_MIN;
-    minute < lastRiderInMin;
-    minute += STEP_MIN
-  ) {
-    minutes.push(minute);
+  if (open.riders.length === 0) {
+    return [];
   }
-  return minutes
-    .filter(minute => minute <= earliestMin)
-    .flatMap(minute => turnUpAt(draft, at, open, minute));
+  const justInTimeMin = at.emptyMin + SETTLE_MIN;
+  const lastRiderInMin = Math.min(
+    ...open.riders.map(({ tray, endMin }) => endMin + tray.shortestMin),
+  );
+  const earliestMin = Math.min(
+    Math.max(justInTimeMin, lastRiderInMin - 1),
+    earliestTurnUpMin(at.oven),
+  );
+  const drafts: Draft[] = [];
+  for (let minute = justInTimeMin; minute <= earliestMin; minute += STEP_MIN) {
+    drafts.push(...turnUpAt(draft, at, open, minute));
+  }
+  return drafts;
 }
