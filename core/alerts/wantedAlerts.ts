@@ -47,13 +47,13 @@ function stepAlerts(
   });
 }
 
+const allReminders = ({ reminding, display }: AlertSources, now: number) =>
+  reminding.flatMap(schedule => reminders(wordingFor(schedule, display), now));
+
 /** Every alert that should be scheduled at this moment. */
-export function wantedAlerts(
-  { cooking, reminding, display }: AlertSources,
-  now: number,
-): Alert[] {
-  const soonestReminders = reminding
-    .flatMap(schedule => reminders(wordingFor(schedule, display), now))
+export function wantedAlerts(sources: AlertSources, now: number): Alert[] {
+  const { cooking, display } = sources;
+  const soonestReminders = allReminders(sources, now)
     .filter(reminder => reminder.at > now)
     .sort(byTime)
     .slice(0, MOST_REMINDERS);
@@ -61,4 +61,13 @@ export function wantedAlerts(
     ...(cooking ? stepAlerts(cooking, display, now) : []),
     ...soonestReminders,
   ];
+}
+
+/** Alerts whose time has come but that still apply. Without exact alarms, they may be yet to fire. */
+export function owedAlertIds(sources: AlertSources, now: number) {
+  const calls = [
+    ...(sources.cooking ? stepCalls(sources.cooking) : []),
+    ...allReminders(sources, now),
+  ];
+  return calls.filter(call => call.at <= now).map(call => call.id);
 }

@@ -125,6 +125,27 @@ describe('a rebuild', () => {
     ]);
   });
 
+  test('leaves an inexact alarm that is due but has yet to fire', async () => {
+    const phone = await cooking([CHICKEN]);
+    await phone.moveTo('16:11');
+    const [preheat] = phone.centre.fired;
+    phone.centre.scheduled.push({ ...preheat, at: at('16:14') });
+    await comeForward(phone);
+    expect(alertIds(phone)).toContain(preheat.id);
+  });
+
+  test('cancels an alert whose step an edit has moved into the past', async () => {
+    const phone = await cooking([CHICKEN], { now: at('16:00') });
+    await phone.edit(meal =>
+      changeDish(meal, meal.dishes[0].id, { weightKg: 2 }),
+    );
+    expect(phone.alerts).toEqual([
+      '16:05 Chicken in',
+      '17:45 Chicken out',
+      '18:00 Serve dinner',
+    ]);
+  });
+
   test('ends on the last of several quick changes', async () => {
     const phone = await cooking([CHICKEN]);
     for (const lateMin of [5, 10, 15]) {

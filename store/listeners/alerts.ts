@@ -1,4 +1,5 @@
-import { wantedAlerts } from '../../core/alerts/wantedAlerts';
+import type { Alert } from '../../core/alerts/alert';
+import { owedAlertIds, wantedAlerts } from '../../core/alerts/wantedAlerts';
 import { SECOND } from '../../core/time';
 import { selectAlertSources } from '../selectors';
 import { statusChanged } from '../slices/statusSlice';
@@ -17,6 +18,26 @@ export function startAlerts({
 }: StoreContext) {
   const { notifier, clock, foreground } = services;
 
+  const setFor = new Map<string, number>();
+
+  async function schedule({ id, at, text }: Alert) {
+    // An alert's minute can arrive while the ones before it are being set.
+    if (at > clock.now()) {
+      await notifier.schedule(id, at, text);
+      setFor.set(id, at);
+    }
+  }
+
+  async function cancelAllBut(keptIds: string[]) {
+    if (keptIds.length === 0) {
+      return notifier.cancelAll();
+    }
+    const staleIds = (await notifier.scheduledIds()).filter(
+      id => !keptIds.includes(id),
+    );
+    await Promise.all(staleIds.map(id => notifier.cancel(id)));
+  }
+
   const rebuild = oneAtATime(async () => {
     let alertsFailed = false;
     const attempt = async (call: () => Promise<unknown>) => {
@@ -27,24 +48,20 @@ export function startAlerts({
       }
     };
 
-    const wanted = wantedAlerts(selectAlertSources(getState()), clock.now());
-    for (const { id, at, text } of wanted) {
-      // An alert's minute can arrive while the ones before it are being set.
-      if (at > clock.now()) {
-        await attempt(() => notifier.schedule(id, at, text));
-      }
+    const sources = selectAlertSources(getState());
+    const now = clock.now();
+    const wanted = wantedAlerts(sources, now);
+    for (const alert of wanted) {
+      await attempt(() => schedule(alert));
     }
+    // An owed alert that an edit has left set for later would call at the wrong time.
+    const owedIds = owedAlertIds(sources, now).filter(
+      id => (setFor.get(id) ?? now) <= now,
+    );
     // Cancelling comes last, so that being killed halfway loses no alert.
-    await attempt(async () => {
-      if (wanted.length === 0) {
-        return notifier.cancelAll();
-      }
-      const wantedIds = new Set(wanted.map(alert => alert.id));
-      const staleIds = (await notifier.scheduledIds()).filter(
-        id => !wantedIds.has(id),
-      );
-      await Promise.all(staleIds.map(id => attempt(() => notifier.cancel(id))));
-    });
+    await attempt(() =>
+      cancelAllBut([...wanted.map(alert => alert.id), ...owedIds]),
+    );
     await attempt(async () =>
       dispatch(
         statusChanged({
