@@ -1,9 +1,10 @@
+import { toAsciiJson } from '../asciiJson';
 import { LIMITS } from '../records/limits';
 import type { Step } from '../records/step';
 import { buildSchedule } from '../schedule/buildSchedule';
 import { pendingRecord, progressOf } from '../schedule/progress';
 import type { Schedule } from '../schedule/types';
-import { SCHEMA_VERSION, type Backup, type BackupFile } from './backupFile';
+import { SCHEMA_VERSION, type Backup } from './backupFile';
 
 function everyStep({ meal, steps }: Schedule): Step[] {
   const progress = progressOf(meal.steps);
@@ -14,13 +15,6 @@ function everyStep({ meal, steps }: Schedule): Step[] {
       .map(step => pendingRecord(step, meal.plan)),
   ];
 }
-
-// Plain ASCII comes through any editor's idea of an encoding unharmed.
-const toAsciiJson = (file: BackupFile) =>
-  JSON.stringify(file).replace(
-    /[^ -~]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
 
 export function writeBackup(
   { exportedAt, meals, settings, ruleOverrides }: Backup,

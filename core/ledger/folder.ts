@@ -2,6 +2,7 @@ import { byId } from '../collections';
 import type { Meal } from '../records/meal';
 import { isNewer, type SyncRecord } from '../sync/syncRecord';
 import { kindOf, type Kind, type Preferences, type ValueOf } from './contents';
+import { standsAmong } from './covering';
 
 export interface Entry extends SyncRecord {
   unsent: boolean;
@@ -10,11 +11,10 @@ export interface Entry extends SyncRecord {
 /** The newest entry for each record of one plan, or of the preferences. */
 export type Folder = Readonly<Record<string, Entry>>;
 
-/**
- * Last writer wins, in whatever order the entries arrive. Deleting or restoring
- * a plan writes its `life` record, which covers everything older in the folder.
- * No edit touches that record, so no edit can bring a deleted plan back.
- */
+export const toFolder = (entries: Entry[]): Folder =>
+  Object.fromEntries(entries.map(entry => [entry.key, entry]));
+
+/** Last writer wins, in whatever order the entries arrive. */
 export function mergeEntries(folder: Folder, entries: Entry[]): Folder {
   const merged = { ...folder };
   for (const entry of entries) {
@@ -23,15 +23,11 @@ export function mergeEntries(folder: Folder, entries: Entry[]): Folder {
       merged[entry.key] = entry;
     }
   }
-  const life = Object.values(merged).find(
-    entry => kindOf(entry.key) === 'life',
-  );
-  const kept = Object.entries(merged).filter(
-    ([, entry]) => !life || !isNewer(life, entry),
-  );
-  return kept.every(([key, entry]) => folder[key] === entry)
+  const newest = Object.values(merged);
+  const kept = newest.filter(standsAmong(newest));
+  return kept.every(entry => folder[entry.key] === entry)
     ? folder
-    : Object.fromEntries(kept);
+    : toFolder(kept);
 }
 
 // Values were checked against their kind's schema on the way in.

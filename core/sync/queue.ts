@@ -1,5 +1,5 @@
 import { checkRecord } from '../ledger/contents';
-import type { Entry } from '../ledger/folder';
+import { toFolder, type Entry } from '../ledger/folder';
 import { addEntries, withDevice, type Ledger } from '../ledger/ledger';
 import { keepOwnCook } from '../ledger/ownCook';
 import type { SyncRecord } from './syncRecord';
@@ -20,11 +20,8 @@ function mark(ledger: Ledger, isUnsent: (entry: Entry) => boolean): Ledger {
       ? [name, folder]
       : [
           name,
-          Object.fromEntries(
-            entries.map(entry => [
-              entry.key,
-              { ...entry, unsent: isUnsent(entry) },
-            ]),
+          toFolder(
+            entries.map(entry => ({ ...entry, unsent: isUnsent(entry) })),
           ),
         ];
   });

@@ -148,3 +148,12 @@ test("refuses more than Auto Backup's 25 MB, and keeps what it had", async () =>
 
   expect((await store.pull(null)).records).toEqual([record('a', 1)]);
 });
+
+test("a deleted plan's contents leave the backup", async () => {
+  const deletion = record('life:a', 2, { planId: 'a', value: null });
+  const store = phone.open();
+  await store.push([record('plan:a', 1, { planId: 'a' })]);
+  await store.push([deletion]);
+
+  expect(await recordsOn(phone.setUpNewPhone(phone.autoBackup()))).toEqual([deletion]);
+});

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { toAsciiJson } from '../../../core/asciiJson';
+import { standsAmong } from '../../../core/ledger/covering';
 import {
   isNewer,
   syncRecordSchema,
@@ -21,7 +23,7 @@ export type RecordLog = z.infer<typeof logSchema>;
 
 export const EMPTY_LOG: RecordLog = { revision: 0, entries: [] };
 
-/** The same log comes back if none of the records is news to it. */
+/** A deleted plan's contents leave the log. The same log comes back if nothing is news to it. */
 export function withRecords(log: RecordLog, records: SyncRecord[]): RecordLog {
   const revision = log.revision + 1;
   const byKey = new Map(log.entries.map(entry => [entry.record.key, entry]));
@@ -33,7 +35,9 @@ export function withRecords(log: RecordLog, records: SyncRecord[]): RecordLog {
       changed = true;
     }
   }
-  return changed ? { revision, entries: [...byKey.values()] } : log;
+  const newest = [...byKey.values()];
+  const stands = standsAmong(newest.map(entry => entry.record));
+  return changed ? { revision, entries: newest.filter(entry => stands(entry.record)) } : log;
 }
 
 export const recordsAfter = (log: RecordLog, revision: number) =>
@@ -44,17 +48,14 @@ export const recordsAfter = (log: RecordLog, revision: number) =>
 export const newestOf = (records: SyncRecord[]) =>
   recordsAfter(withRecords(EMPTY_LOG, records), EMPTY_LOG.revision);
 
-const toUnicodeEscape = (character: string) =>
-  `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
-
 // Every push writes the whole log, though an edit changes a few of its entries.
 const entryTexts = new WeakMap<LogEntry, string>();
 
-/** JSON in ASCII, so its length is its size in bytes and it can be cut anywhere. */
+/** In ASCII, so that Block Store's entries can cut it anywhere. */
 export function entryText(entry: LogEntry) {
   let text = entryTexts.get(entry);
   if (text === undefined) {
-    text = JSON.stringify(entry).replace(/[^ -~]/g, toUnicodeEscape);
+    text = toAsciiJson(entry);
     entryTexts.set(entry, text);
   }
   return text;
