@@ -1,0 +1,82 @@
+import { act, screen } from '@testing-library/react-native';
+import { at, CHICKEN, side } from '../../test/kitchen';
+import { cooking } from '../../test/phone';
+import { renderApp, sees, seesNo, tap, type } from '../../test/renderApp';
+
+async function cookingAt(time, dishes = [CHICKEN]) {
+  const phone = await cooking(dishes, { now: at(time) });
+  return renderApp([], phone.kill());
+}
+
+test('the countdown is right after ten minutes locked, when no tick arrives', async () => {
+  const { services } = await cookingAt('15:56:18');
+  sees('13:42');
+  await act(async () => {
+    services.foreground.setActive(false);
+    services.clock.now = () => at('16:06:18');
+    services.foreground.setActive(true);
+  });
+  sees('3:42');
+});
+
+test('steps in the same minute share a card and one Done', async () => {
+  await cookingAt('17:55', [
+    side('Peas', 5, null, { appliance: 'hob' }),
+    side('Gravy', 5, null, { appliance: 'hob' }),
+  ]);
+  expect(screen.getByTestId('current-step')).toHaveTextContent(
+    /Peas on.*Gravy on/,
+  );
+  await tap('Done');
+  sees('On the hob', 'At 18:00 · step 3 of 3');
+});
+
+test('a step 15 minutes overdue offers the whole delay', async () => {
+  const phone = await cookingAt('16:00');
+  await act(() => phone.moveTo('16:28'));
+  sees('Shift the schedule by 10 min?');
+  await tap('Shift 18 min');
+  sees('Dinner at 18:18');
+  seesNo('Shift the schedule by 10 min?');
+});
+
+test('custom lateness is checked, and can be caught up', async () => {
+  await cookingAt('16:00');
+  await tap('Custom');
+  type('Minutes behind', 'ages');
+  await tap('Shift the schedule');
+  sees('Enter a whole number from 1 to 600 minutes.');
+  type('Minutes behind', '25');
+  await tap('Shift the schedule');
+  sees('Dinner at 18:25');
+  await tap('Custom', "I've caught up");
+  sees('Dinner at 18:00');
+});
+
+test('Snooze counts down to the next call', async () => {
+  await cookingAt('16:10');
+  await tap('Snooze');
+  sees('5:00', 'Snoozed until 16:15 · step 1 of 4');
+});
+
+test('serving early is asked about, and finishes the cook', async () => {
+  const phone = await cookingAt('17:30', [
+    side('Stock', 30, null, { appliance: 'hob' }),
+  ]);
+  await tap('Done', 'Done');
+  sees('Serving already?');
+  await tap('Yes, just now');
+  sees('Dinner is served');
+  expect([phone.alerts, phone.services.screen.state.isAwake]).toEqual([
+    [],
+    false,
+  ]);
+});
+
+test('an iPhone is told once about the watch', async () => {
+  const phone = await cookingAt('16:00');
+  await tap('Got it');
+  screen.unmount();
+  await renderApp([], phone.kill());
+  seesNo('Wearing an Apple Watch?');
+});
