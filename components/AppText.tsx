@@ -33,10 +33,12 @@ const VARIANTS = {
   },
 } satisfies Record<string, TextProps>;
 
-export type TextVariant = keyof typeof VARIANTS;
+/** A long name set as a title would fill a small screen. */
+export const nameVariant = (name: string) =>
+  name.length > 28 ? 'heading' : 'title';
 
 interface AppTextProps extends TextProps {
-  variant?: TextVariant;
+  variant?: keyof typeof VARIANTS;
   tone?: Tone;
 }
 
@@ -51,7 +53,7 @@ export default function AppText({
     <Text
       {...look}
       {...props}
-      className={clsx(look.className, TEXT_TONES[tone], className)}
+      className={clsx('min-w-0', look.className, TEXT_TONES[tone], className)}
     />
   );
 }

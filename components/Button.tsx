@@ -14,8 +14,8 @@ const VARIANTS = {
 
 const SIZES = {
   compact: { box: 'min-h-12 px-3', text: 'strong', icon: 18 },
-  regular: { box: 'min-h-14 px-4', text: 'strong', icon: 20 },
-  knuckle: { box: 'min-h-done px-3', text: 'largeStrong', icon: 22 },
+  regular: { box: 'min-h-14 px-2', text: 'strong', icon: 20 },
+  knuckle: { box: 'min-h-done px-2', text: 'largeStrong', icon: 22 },
 } as const;
 
 interface ButtonProps {

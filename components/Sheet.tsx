@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import {
@@ -75,7 +76,9 @@ export default function Sheet({
               keyboardShouldPersistTaps="handled"
               className="shrink grow-0"
             >
-              <View className="gap-3 px-5 pb-4 pt-1">
+              <View
+                className={clsx('gap-3 px-5 pt-1', footer ? 'pb-2' : 'pb-5')}
+              >
                 <View className="flex-row items-center gap-3">
                   <AppText role="heading" variant="heading" className="flex-1">
                     {title}
@@ -85,7 +88,7 @@ export default function Sheet({
                 {children}
               </View>
             </ScrollView>
-            {footer && <View className="gap-2 px-5 pb-4">{footer}</View>}
+            {footer && <View className="gap-2 px-5 pb-4 pt-2">{footer}</View>}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>

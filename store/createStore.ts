@@ -4,6 +4,7 @@ import { answerAlert } from './actions/answerAlert';
 import { startAlerts } from './listeners/alerts';
 import { keepScreenAwake, recordShortfalls } from './listeners/cookGuards';
 import { load } from './listeners/loading';
+import { expireNotices } from './listeners/notices';
 import { startSaving } from './listeners/saving';
 import { startSyncing } from './listeners/syncing';
 import { startVoice } from './listeners/voice';
@@ -17,6 +18,7 @@ async function start(context: StoreContext) {
   keepScreenAwake(context);
   recordShortfalls(context);
   startVoice(context);
+  expireNotices(context);
   startSyncing(context);
   return { save, rebuildAlerts };
 }

@@ -1,5 +1,5 @@
 import { byTime } from '../collections';
-import { isReadyCheck } from '../cooking/describeCall';
+import { isReadyCheck } from '../cooking/agenda';
 import type { Display } from '../format/display';
 import { sentences } from '../format/words';
 import { describeStep } from '../schedule/describeStep';

@@ -6,6 +6,9 @@ import { minutesBetween, startOfMinute } from '../time';
 export const OVERDUE_MIN = 10;
 const WHOLE_DELAY_FROM_MIN = 15;
 
+export const isReadyCheck = (step: ScheduledStep) =>
+  step.isCheck === true && step.kind === 'remove_rest';
+
 /** What is left to do, in order. A ready check stands in for the step that it brings forward. */
 export function openSteps({ steps, checks }: Schedule) {
   const checked = new Set(checks.map(check => check.id));
@@ -26,8 +29,11 @@ const nextCallAt = (step: ScheduledStep, now: number) =>
 
 /** The calls still to answer, with the one to show first. */
 export function agenda(schedule: Schedule, now: number): Call[] {
-  const byMinute = groupBy(openSteps(schedule), step =>
-    startOfMinute(nextCallAt(step, now)),
+  const minuteOf = (step: ScheduledStep) =>
+    startOfMinute(nextCallAt(step, now));
+  // A ready check stands alone: a Done meant for another step must not take its dish out.
+  const groups = groupBy(openSteps(schedule), step =>
+    isReadyCheck(step) ? step.id : minuteOf(step),
   );
   // Food that is due out comes before any older step that was never ticked.
   const isUrgent = ({ at, steps }: Call) =>
@@ -35,8 +41,8 @@ export function agenda(schedule: Schedule, now: number): Call[] {
     steps.some(
       step => step.kind === 'remove_rest' && step.timed?.stage === 'in',
     );
-  return [...byMinute]
-    .map(([at, steps]) => ({ at, steps }))
+  return [...groups.values()]
+    .map(steps => ({ at: minuteOf(steps[0]), steps }))
     .sort((a, b) => Number(isUrgent(b)) - Number(isUrgent(a)) || a.at - b.at);
 }
 

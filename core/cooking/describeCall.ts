@@ -3,10 +3,7 @@ import { dotted } from '../format/words';
 import type { ScheduledStep } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
 import { minutesBetween } from '../time';
-import type { Call } from './agenda';
-
-export const isReadyCheck = (step: ScheduledStep) =>
-  step.isCheck === true && step.kind === 'remove_rest';
+import { isReadyCheck, type Call } from './agenda';
 
 /** Serving ends the cook, and a ready check goes only when its dish comes out. */
 export const canSkip = (step: ScheduledStep) =>

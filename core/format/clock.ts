@@ -16,7 +16,11 @@ export function formatTick(at: number, uses24Hour: boolean) {
 
 export const formatDay = (at: number) => dayjs(at).format('ddd D MMM');
 
-export const formatDate = (at: number) => dayjs(at).format('ddd D MMM YYYY');
+/** With the year in place of the weekday, unless it is this year. */
+export const formatDate = (at: number, now: number) =>
+  dayjs(at).year() === dayjs(now).year()
+    ? formatDay(at)
+    : dayjs(at).format('D MMM YYYY');
 
 export const formatDayAndTime = (at: number, uses24Hour: boolean) =>
   `${formatDay(at)}, ${formatTime(at, uses24Hour)}`;

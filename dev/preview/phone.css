@@ -51,6 +51,9 @@ input:not([type='date'], [type='checkbox']),
   flex-wrap: wrap;
   gap: 8px;
 }
+.date-time-picker > input {
+  width: 100%;
+}
 .date-time-picker > * {
   flex-grow: 1;
   min-height: 56px;

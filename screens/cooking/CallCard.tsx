@@ -1,35 +1,32 @@
-import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Check from 'lucide-react-native/icons/check';
+import type { PropsWithChildren } from 'react';
 import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
-import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import TextButton from '../../components/TextButton';
 import type { Call } from '../../core/cooking/agenda';
-import {
-  canSkip,
-  describeCall,
-  doneLabel,
-} from '../../core/cooking/describeCall';
+import { canSkip, describeCall } from '../../core/cooking/describeCall';
 import { describeStep } from '../../core/schedule/describeStep';
 import type { ScheduledStep } from '../../core/schedule/types';
 import { useCooking } from '../../hooks/useCooking';
 import { usePlan } from '../../hooks/usePlan';
 import Countdown from './Countdown';
 import NeedsLonger from './NeedsLonger';
-import { useDone } from './useDone';
 
-interface CallCardProps {
+interface CallCardProps extends PropsWithChildren {
   call: Call;
   now: number;
   onPick: (step: ScheduledStep) => void;
 }
 
-export default function CallCard({ call, now, onPick }: CallCardProps) {
+export default function CallCard({
+  call,
+  now,
+  onPick,
+  children,
+}: CallCardProps) {
   const { words } = usePlan();
-  const { skip, snooze } = useCooking();
-  const done = useDone();
+  const { skip } = useCooking();
+
   const { steps } = call;
   // A busy minute is set smaller, so that Done stays within reach.
   const isBusy = steps.length > 1;
@@ -70,29 +67,10 @@ export default function CallCard({ call, now, onPick }: CallCardProps) {
           </Pressable>
         );
       })}
-      <View className="gap-3 pt-2">
-        <ButtonRow>
-          <Button
-            variant="quiet"
-            size="knuckle"
-            icon={AlarmClock}
-            label="Snooze"
-            onPress={() => snooze(steps)}
-            className="grow"
-          />
-          <Button
-            size="knuckle"
-            icon={Check}
-            label={doneLabel(steps)}
-            onPress={() => done.press(steps)}
-            className="grow-[4]"
-          />
-        </ButtonRow>
-        {steps.map(step => (
-          <NeedsLonger key={step.id} step={step} namesDish={isBusy} />
-        ))}
-      </View>
-      {done.question}
+      {children && <View className="py-1">{children}</View>}
+      {steps.map(step => (
+        <NeedsLonger key={step.id} step={step} namesDish={isBusy} />
+      ))}
     </Card>
   );
 }

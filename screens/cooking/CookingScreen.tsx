@@ -1,35 +1,32 @@
-import { useIsFocused, usePreventRemove } from '@react-navigation/native';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
-import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
-import ConfirmSheet from '../../components/ConfirmSheet';
-import Header from '../../components/Header';
-import IconButton from '../../components/IconButton';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import Page from '../../components/Page';
 import Screen from '../../components/Screen';
-import { useCooking } from '../../hooks/useCooking';
-import { useIsCooking, usePlan } from '../../hooks/usePlan';
-import { useSettings } from '../../hooks/useSettings';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScheduledStep } from '../../core/schedule/types';
+import { useAgenda } from '../../hooks/useAgenda';
+import { usePlan } from '../../hooks/usePlan';
 import OvenBanner from '../oven/OvenBanner';
-import Agenda from './Agenda';
 import AlertTrouble from './AlertTrouble';
+import CallButtons from './CallButtons';
+import CookingHeader from './CookingHeader';
 import CookingLinks from './CookingLinks';
 import CookingNow from './CookingNow';
 import Finish from './Finish';
+import NextSteps from './NextSteps';
 import OverduePrompt from './OverduePrompt';
 import RunningLate from './RunningLate';
+import StepSheet from './StepSheet';
+import { useLeaveGuard } from './useLeaveGuard';
 import WatchNote from './WatchNote';
 
-export default function CookingScreen({ navigation }: ScreenProps<'Cooking'>) {
-  const { plan, schedule, words } = usePlan();
-  const { leave } = useCooking();
-  const {
-    settings: { voiceOn },
-    change,
-  } = useSettings();
-  const isCooking = useIsCooking();
+/** On a shorter screen, Done is pinned to the bottom so that it can't be out of sight. */
+const ROOM_FOR_A_WHOLE_CARD = 740;
+
+export default function CookingScreen() {
+  const { plan } = usePlan();
+  const { now, call, laterSteps } = useAgenda();
+  const { height, fontScale } = useWindowDimensions();
+  const [picked, setPicked] = useState<ScheduledStep | null>(null);
   const [isLeaving, setLeaving] = useState(false);
 
   // The screen stays for as long as the cook does, however that ends.
@@ -44,47 +41,30 @@ export default function CookingScreen({ navigation }: ScreenProps<'Cooking'>) {
   if (plan.status === 'finished') {
     return <Finish />;
   }
+  const isShort = height / fontScale < ROOM_FOR_A_WHOLE_CARD;
+  const buttons = call && <CallButtons steps={call.steps} />;
   return (
     <Screen
-      header={
-        <Header
-          title={`Dinner at ${words.time(schedule.serveAt)}`}
-          leading={
-            <IconButton
-              icon={X}
-              label="Stop cooking"
-              onPress={navigation.goBack}
-            />
-          }
-        >
-          <IconButton
-            icon={voiceOn ? Volume2 : VolumeX}
-            label={voiceOn ? 'Turn voice off' : 'Turn voice on'}
-            onPress={() => change({ voiceOn: !voiceOn })}
-          />
-        </Header>
-      }
-      footer={<RunningLate />}
+      header={<CookingHeader />}
+      footer={isShort ? buttons : <RunningLate />}
     >
-      <Page>
+      <Page topic={call?.steps[0].id}>
         <AlertTrouble />
         <WatchNote />
         <OverduePrompt />
-        <Agenda />
+        {call && (
+          <CallCard call={call} now={now} onPick={setPicked}>
+            {!isShort && buttons}
+          </CallCard>
+        )}
+        {isShort && <RunningLate />}
+        <NextSteps steps={laterSteps} now={now} onPick={setPicked} />
         <CookingNow />
         <OvenBanner isQuiet />
         <CookingLinks planId={plan.id} />
       </Page>
-      {isLeaving && (
-        <ConfirmSheet
-          isDestructive
-          title="Leave cooking mode?"
-          message="Alerts will stop. Your progress is kept, so you can resume. To keep the alerts, just lock the phone."
-          confirm={{ label: 'Leave', onPress: leave }}
-          otherwise={{ label: 'Keep cooking' }}
-          onClose={() => setLeaving(false)}
-        />
-      )}
+      {picked && <StepSheet step={picked} onClose={() => setPicked(null)} />}
+      {leaveQuestion}
     </Screen>
   );
 }

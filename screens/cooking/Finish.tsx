@@ -44,7 +44,7 @@ export default function Finish() {
               figures={{
                 Served: words.time(at),
                 Dishes: String(meal.dishes.length),
-                Guests: String(plan.guests),
+
                 Took: tookMin > 0 ? formatMinutes(tookMin) : undefined,
               }}
             />

@@ -9,10 +9,12 @@ import type { ScheduledStep } from '../../core/schedule/types';
 import { useCooking } from '../../hooks/useCooking';
 import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
+import { useStack } from '../../navigation/routes';
 
 /** Done, with whatever has to be asked first. Render `question`. */
 export function useDone(afterwards?: () => void) {
-  const { words } = usePlan();
+  const navigation = useStack();
+  const { plan, words } = usePlan();
   const { clock } = useServices();
   const { done } = useCooking();
   const [asking, setAsking] = useState<
@@ -22,6 +24,9 @@ export function useDone(afterwards?: () => void) {
   function finish(steps: ScheduledStep[], when: DoneWhen) {
     done(steps, when);
     afterwards?.();
+    if (steps.some(step => step.kind === 'serve')) {
+      navigation.navigate('Cooking', { planId: plan.id }, { pop: true });
+    }
   }
 
   function press(steps: ScheduledStep[]) {

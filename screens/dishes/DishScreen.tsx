@@ -92,8 +92,8 @@ export default function DishScreen({ navigation, route }: ScreenProps<'Dish'>) {
         </FieldRow>
         {isMeat(form.dish) && <MeatFields form={form} />}
         <CookingFields form={form} />
-        <OwnSteps form={form} />
         <SharingFields form={form} />
+        <OwnSteps form={form} />
       </Page>
       {guard.question}
     </Screen>

@@ -1,6 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText, { nameVariant } from '../../components/AppText';
 import IconButton from '../../components/IconButton';
 import { formatOvens, OCCASION_LABELS } from '../../core/format/labels';
 import { count, dotted } from '../../core/format/words';
@@ -13,7 +13,11 @@ export default function PlanTitle() {
   return (
     <View>
       <View className="flex-row items-center">
-        <AppText role="heading" variant="title" className="shrink">
+        <AppText
+          role="heading"
+          variant={nameVariant(plan.name)}
+          className="shrink"
+        >
           {plan.name}
         </AppText>
         <IconButton

@@ -1,6 +1,6 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { Pressable, View } from 'react-native';
-import AppText from '../../components/AppText';
+import AppText, { nameVariant } from '../../components/AppText';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
 import { openSteps } from '../../core/cooking/agenda';
@@ -30,7 +30,7 @@ export default function LeftCookingCard({ onMenu }: LeftCookingCardProps) {
           <AppText variant="label" tone="on-strong">
             {useIsCooking() ? 'Cooking now' : 'Left cooking · alerts are off'}
           </AppText>
-          <AppText variant="title" tone="on-strong">
+          <AppText variant={nameVariant(plan.name)} tone="on-strong">
             {plan.name}
           </AppText>
         </Pressable>

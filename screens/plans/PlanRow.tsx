@@ -25,10 +25,11 @@ const CLIP_TO_CARD = { borderRadius: 20 };
 
 interface PlanRowProps {
   meal: Meal;
+  now: number;
   onAction: (meal: Meal, action: PlanAction) => void;
 }
 
-export default memo(function PlanRow({ meal, onAction }: PlanRowProps) {
+export default memo(function PlanRow({ meal, now, onAction }: PlanRowProps) {
   const navigation = useStack();
   const { uses24Hour } = useDisplay();
   const [isSwiped, setSwiped] = useState(false);
@@ -92,7 +93,7 @@ export default memo(function PlanRow({ meal, onAction }: PlanRowProps) {
                 )}
               </AppText>
               <AppText variant="strong">
-                {formatDate(serveAt)}, {formatTime(serveAt, uses24Hour)}
+                {formatDate(serveAt, now)}, {formatTime(serveAt, uses24Hour)}
               </AppText>
             </View>
           </Pressable>

@@ -97,7 +97,7 @@ export default function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
         keyExtractor={meal => meal.plan.id}
         contentContainerStyle={LIST}
         stickySectionHeadersEnabled={false}
-        initialNumToRender={8}
+        initialNumToRender={12}
         windowSize={5}
         ListHeaderComponent={UnreadableBanner}
         ListEmptyComponent={
@@ -108,7 +108,11 @@ export default function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
             message="Say what's for dinner and when. Trimmings works out what goes in when, and calls you to every step."
           />
         }
-        renderSectionHeader={({ section }) => <Section title={section.key} />}
+        renderSectionHeader={({ section }) => (
+          <View className="pb-2">
+            <Section title={section.key} />
+          </View>
+        )}
         renderItem={({ item: meal }) => (
           <View className="pb-3">
             {meal.plan.status === 'cooking' ? (
@@ -116,7 +120,7 @@ export default function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
                 <LeftCookingCard onMenu={() => act(meal, 'menu')} />
               </PlanScope>
             ) : (
-              <PlanRow meal={meal} onAction={act} />
+              <PlanRow meal={meal} now={now} onAction={act} />
             )}
           </View>
         )}

@@ -9,7 +9,9 @@ import Sheet, { type Closable } from '../../components/Sheet';
 import type { Backup } from '../../core/backup/backupFile';
 import { formatDate } from '../../core/format/clock';
 import { listOf } from '../../core/format/words';
+import { HOUR } from '../../core/time';
 import { useRestore } from '../../hooks/useBackup';
+import { useNow } from '../../hooks/useNow';
 
 interface RestoreSheetProps extends Closable {
   backup: Backup;
@@ -18,6 +20,7 @@ interface RestoreSheetProps extends Closable {
 export default function RestoreSheet({ backup, onClose }: RestoreSheetProps) {
   const { isCookUnderWay, merge, replaceAll } = useRestore(backup);
   const [isAsking, setAsking] = useState(false);
+  const now = useNow(HOUR);
   const { meals, exportedAt } = backup;
 
   function finish(restore: () => void) {
@@ -45,7 +48,7 @@ export default function RestoreSheet({ backup, onClose }: RestoreSheetProps) {
             Dishes: String(
               meals.reduce((sum, meal) => sum + meal.dishes.length, 0),
             ),
-            Made: formatDate(Date.parse(exportedAt)),
+            Made: formatDate(Date.parse(exportedAt), now),
           }}
         />
         <AppText variant="small">

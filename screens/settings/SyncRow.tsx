@@ -1,5 +1,6 @@
 import Cloud from 'lucide-react-native/icons/cloud';
 import { View } from 'react-native';
+import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import IconTile from '../../components/IconTile';
 import SwitchRow from '../../components/SwitchRow';
@@ -30,11 +31,14 @@ export default function SyncRow() {
     <>
       <SwitchRow
         title="Cloud sync"
-        detail={sentences(WHAT_IT_DOES[reach], isOn && status)}
+        detail={isOn ? status : 'Off'}
         leading={<IconTile glyph={Cloud} tint="info" />}
         value={isOn}
         onChange={setOn}
       />
+      <AppText variant="small" tone="muted" className="pb-3">
+        {WHAT_IT_DOES[reach]}
+      </AppText>
       {isOn && state === 'paused' && (
         <View className="pb-3">
           <Banner

@@ -1,12 +1,15 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
+import { clamp } from '../../core/collections';
 import { formatTime } from '../../core/format/clock';
 import { SECOND } from '../../core/time';
 import { useNow } from '../../hooks/useNow';
 import { useDisplay } from '../../hooks/useSettings';
 import { useChartScale } from './chartScale';
 import Pin from './Pin';
+
+const HALF_THE_PILL = 52;
 
 export interface ChartPart {
   part: 'axis' | 'grid' | 'row';
@@ -16,13 +19,14 @@ export interface ChartPart {
 export default function NowMarker({ part }: ChartPart) {
   // Short enough that the line moves by about a pixel at a time.
   const now = useNow(5 * SECOND);
-  const { span, left } = useChartScale();
+  const { span, left, inset } = useChartScale();
   const { uses24Hour } = useDisplay();
   if (now < span.from || now > span.to) {
     return null;
   }
+  const room = inset(HALF_THE_PILL);
   return part === 'axis' ? (
-    <Pin at={now}>
+    <Pin at={clamp(now, { min: room.from, max: room.to })}>
       <View className="mb-6 rounded-full bg-ink px-2 py-1">
         <AppText variant="chart" tone="on-strong">
           Now {formatTime(now, uses24Hour)}

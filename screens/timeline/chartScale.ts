@@ -27,6 +27,11 @@ export function useChartScale() {
       left: percent(period.from - from),
       width: percent(period.to - period.from),
     }),
+    /** The span, less this many pixels at each end. */
+    inset: (pixels: number) => {
+      const ms = ((to - from) * pixels) / scale.roughWidth;
+      return { from: from + ms, to: to - ms };
+    },
     pixels: (period: Period) =>
       share(period.to - period.from) * scale.roughWidth,
   };

@@ -110,6 +110,18 @@ describe('never overcooked unawares', () => {
     });
   });
 
+  test('a ready check never shares its card with another step', async () => {
+    const phone = await chickenIn({}, side('Rolls', 25, 190));
+    await phone.run(shiftSchedule(phone.planId, 10));
+    const cards = agenda(phone.schedule, at('17:45')).map(call =>
+      timetable(phone.schedule, call.steps),
+    );
+    expect(cards.slice(0, 2)).toEqual([
+      ['17:45 Check the chicken'],
+      ['17:45 Rolls in'],
+    ]);
+  });
+
   test('under five minutes over needs no check', async () => {
     const phone = await chickenIn();
     await phone.run(shiftSchedule(phone.planId, 4));
