@@ -30,21 +30,21 @@ export interface Rider {
 export interface OpenTurnUp {
   fromC: number;
   riders: Rider[];
-  /** A rider will be in by this time, however the turn-up falls. */
+  /** The first rider goes in no later than this, however the turn-up falls. */
   ridersInMin: number;
 }
 
-/** What is settled about an oven before the search begins. */
+/** What is settled about an oven before the search. Until cooking begins, its times are Infinity. */
 export interface Oven {
   index: number;
   room: number;
   turnsUp: boolean;
-  /** Nothing can go in earlier than this. */
-  readyMin: number;
-  /** The same for each temperature, which must wait for dishes already in at others. */
+  /** When it can first be at each temperature worth trying. */
   readyAt: Map<number, number>;
-  /** When dishes already in give up each half-shelf, earliest first. Infinity if none has it. */
+  /** When each half-shelf can first be used, earliest first. */
   vacatedMin: number[];
+  /** The earliest that each dish on the menu could be done in it, given all that. */
+  firstDoneMin: number[];
 }
 
 /** An oven, as far back from serving as it has been filled. */
@@ -65,16 +65,16 @@ export interface OvenDraft {
 export interface Draft {
   /** The ovens that may take more dishes. */
   ovens: OvenDraft[];
+  /** Least patient first. */
   remaining: Tray[];
+  /** How many of the remaining dishes a step looks at. */
+  lookahead: number;
   stays: Stay[];
   turnUp: TurnUp | null;
   score: number;
 }
 
 export const OFF = 0;
-
-/** How many of the remaining dishes a step looks at, so that it stays cheap on a huge menu. */
-export const LOOKAHEAD = 14;
 
 export const isComplete = (draft: Draft) =>
   draft.remaining.length === 0 && draft.ovens.every(at => !at.openTurnUp);

@@ -3,7 +3,7 @@ import { waitCost } from './cost';
 import { canUse, OFF, type Oven, type OvenDraft } from './draft';
 import { freeFor, HELD, occupy, type Shelves } from './shelves';
 import type { Tray } from './trays';
-import { earliestStartMin } from './underway';
+import { earliestStartMin, isPressed } from './underway';
 
 // A quick, rough finish of a draft: each dish in turn takes the cheapest shelf
 // going, and the dial moves only when no more dishes suit it. It bends the
@@ -75,13 +75,12 @@ function slotIn(sketch: Sketch, { dish, settings }: Tray) {
     sketch,
     startMin,
     cost: setting.cost + waitCost(dish, endMin),
-    lateMin:
-      oven.readyMin === Infinity
-        ? 0
-        : Math.max(
-            0,
-            startMin - earliestStartMin(oven, dish, (cool ?? setting).tempC),
-          ),
+    lateMin: isPressed(oven)
+      ? Math.max(
+          0,
+          startMin - earliestStartMin(oven, dish, (cool ?? setting).tempC),
+        )
+      : 0,
     needsHotOven: !cool,
   };
 }
@@ -111,6 +110,20 @@ function moveDialFor(tray: Tray, sketches: Sketch[]) {
   occupy(sketch.shelves, sketch.oven.room, emptyMinOf(sketch) + SETTLE_MIN);
   sketch.tempC = tray.dish.tempC;
 }
+
+/** The half-shelf minutes that are used before they are vacated. */
+const overbookedMin = ({ oven, shelves }: Sketch) =>
+  isPressed(oven)
+    ? shelves.reduce(
+        (sum, freeMin, i) =>
+          sum +
+          Math.max(
+            0,
+            freeMin - Math.max(0, oven.vacatedMin[oven.room - 1 - i]!),
+          ),
+        0,
+      )
+    : 0;
 
 /** What the trays would cost, and by how many minutes in all they would overrun the time left. */
 export function dryRun(ovens: OvenDraft[], trays: Tray[]) {
@@ -144,5 +157,11 @@ export function dryRun(ovens: OvenDraft[], trays: Tray[]) {
     }
     queue = unsuited;
   }
-  return { cost, lateMin };
+  return {
+    cost,
+    lateMin: sketches.reduce(
+      (sum, sketch) => sum + overbookedMin(sketch),
+      lateMin,
+    ),
+  };
 }

@@ -1,9 +1,15 @@
 import { PREHEAT_MIN, SETTLE_MIN } from '../heat';
 import { scoreOf } from './cost';
 import { OFF, type Draft, type Oven, type OvenDraft, type Stay } from './draft';
-import { temperaturesWorthTrying, toTrays } from './trays';
+import { temperaturesWorthTrying, toTrays, type Tray } from './trays';
 import type { OvenMenu } from './types';
-import { stayUnderway } from './underway';
+import { earliestStartMin, stayUnderway } from './underway';
+
+interface Kitchen {
+  menu: OvenMenu;
+  temps: number[];
+  trays: Tray[];
+}
 
 /** Which oven is turned up, if either, and which dishes already in are inside for it. */
 interface Opening {
@@ -22,7 +28,7 @@ function turnUpOpenings(turnUpOven: number, inside: Stay[]): Opening[] {
 }
 
 function describeOven(
-  menu: OvenMenu,
+  { menu, temps, trays }: Kitchen,
   index: number,
   inside: Stay[],
   { turnUpOven, riders }: Opening,
@@ -30,36 +36,41 @@ function describeOven(
   const room = menu.ovens[index]!;
   const readyMin =
     (menu.timeLeftMin ?? Infinity) - (inside.length === 0 ? PREHEAT_MIN : 0);
-  // The dial can't move until a dish is out or riding, nor in the past.
-  const clearOf = (stay: Stay) =>
-    Math.min(readyMin, riders.includes(stay) ? Infinity : stay.endMin) -
-    SETTLE_MIN;
-  const readyFor = (tempC: number) =>
-    Math.min(
-      readyMin,
-      ...inside.filter(stay => stay.inC !== tempC).map(clearOf),
-    );
-  const taken = inside
-    .filter(stay => !riders.includes(stay))
-    .flatMap(stay => Array<number>(stay.dish.space).fill(stay.endMin))
-    .sort((a, b) => a - b);
-  return {
+  // A rider is in nobody's way until it is placed, and nothing happens in the past.
+  const outOfTheWayMin = (stay: Stay) =>
+    riders.includes(stay) ? readyMin : Math.min(readyMin, stay.endMin);
+  const lastOutFirst = [...inside].sort(
+    (a, b) => outOfTheWayMin(a) - outOfTheWayMin(b),
+  );
+  const readyFor = (tempC: number) => {
+    const clashing = lastOutFirst.find(stay => stay.inC !== tempC);
+    return clashing ? outOfTheWayMin(clashing) - SETTLE_MIN : readyMin;
+  };
+  const taken = lastOutFirst.flatMap(stay =>
+    Array<number>(stay.dish.space).fill(outOfTheWayMin(stay)),
+  );
+  const oven: Oven = {
     index,
     room,
     turnsUp: index === turnUpOven,
-    readyMin,
-    readyAt: new Map(
-      temperaturesWorthTrying(menu.dishes).map(tempC => [
-        tempC,
-        readyFor(tempC),
-      ]),
-    ),
+    readyAt: new Map(temps.map(tempC => [tempC, readyFor(tempC)])),
     vacatedMin: Array.from(
       { length: room },
-      (_, shelf) => taken[shelf] ?? Infinity,
+      (_, shelf) => taken[shelf] ?? readyMin,
     ).reverse(),
+    firstDoneMin: menu.dishes.map(() => -Infinity),
   };
+  for (const tray of trays) {
+    const starts = Array.from(tray.settings.keys(), tempC =>
+      earliestStartMin(oven, tray.dish, tempC),
+    );
+    oven.firstDoneMin[tray.index] = Math.max(...starts) - tray.shortestMin;
+  }
+  return oven;
 }
+
+/** All of a family menu, but so little of a huge one that it still gets a plan quickly. */
+const lookaheadFor = (dishCount: number) => (dishCount <= 30 ? 14 : 6);
 
 const unfilled = (oven: Oven, inside: Stay[]): OvenDraft => ({
   oven,
@@ -78,7 +89,8 @@ const unfilled = (oven: Oven, inside: Stay[]): OvenDraft => ({
  * have one. A dish already in has its times settled, unless it is to ride.
  */
 export function firstDrafts(menu: OvenMenu): Draft[] {
-  const trays = toTrays(menu.dishes);
+  const temps = temperaturesWorthTrying(menu.dishes);
+  const trays = toTrays(menu.dishes, temps);
   const underway = menu.dishes.flatMap(
     (dish, index) => stayUnderway(dish, index) ?? [],
   );
@@ -96,11 +108,15 @@ export function firstDrafts(menu: OvenMenu): Draft[] {
     }
     return {
       ovens: insides.map((inside, index) =>
-        unfilled(describeOven(menu, index, inside, opening), inside),
+        unfilled(
+          describeOven({ menu, temps, trays }, index, inside, opening),
+          inside,
+        ),
       ),
       remaining: trays.filter(tray =>
         stays.every(stay => stay.index !== tray.index),
       ),
+      lookahead: lookaheadFor(trays.length),
       stays,
       turnUp: null,
       score: stays.reduce((sum, stay) => sum + scoreOf(stay), 0),

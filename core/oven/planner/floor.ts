@@ -1,8 +1,9 @@
-import { SETTLE_MIN } from '../heat';
+import { minutesAt, SETTLE_MIN } from '../heat';
 import { tempCost, waitCost } from './cost';
-import { canUse, OFF, type OvenDraft } from './draft';
+import { canUse, OFF, type Draft, type OvenDraft } from './draft';
 import { freeFor, HELD } from './shelves';
 import type { Tray } from './trays';
+import { isPressed } from './underway';
 
 // The least that unplaced dishes can cost, each as if it were the only one
 // left. Infinity means that a dish no longer fits at all.
@@ -15,12 +16,12 @@ function floorAt(tempC: number, tray: Tray, freeMin: number, readyMin: number) {
 }
 
 /** At a temperature of its choosing, before all that the oven holds so far. */
-function floorBeforeAll({ dish, shortestMin }: Tray, at: OvenDraft) {
+function floorBeforeAll({ dish, index }: Tray, at: OvenDraft) {
   const firstInMin = at.openTurnUp
     ? Math.max(at.openTurnUp.ridersInMin, at.emptyMin + SETTLE_MIN)
     : at.emptyMin;
   const freeMin = at.tempC === OFF ? 0 : firstInMin + SETTLE_MIN;
-  return freeMin + shortestMin <= at.oven.readyMin
+  return freeMin <= at.oven.firstDoneMin[index]!
     ? waitCost(dish, freeMin)
     : Infinity;
 }
@@ -30,9 +31,11 @@ function floorIn(at: OvenDraft, tray: Tray) {
   const open = at.openTurnUp;
   const freeMin = freeFor(dish, at.shelves);
   if (dish.alreadyIn) {
+    const { tempC, startMin } = dish.alreadyIn;
     const mayRide =
       at.tempC === OFF ||
-      (open?.fromC === dish.alreadyIn.tempC && freeMin !== HELD);
+      (open?.fromC === tempC &&
+        freeMin + minutesAt(dish, at.tempC) <= startMin);
     return mayRide ? waitCost(dish, tray.leastEndMin) : Infinity;
   }
   // A rider goes in as soon as the oven is ready at the lower temperature.
@@ -70,4 +73,24 @@ export function ridersFloor({ openTurnUp: open, tempC, emptyMin }: OvenDraft) {
       waitCost(dish, Math.max(endMin, emptyMin - cookMin))
     );
   }, 0);
+}
+
+/** Whether the ovens have as many half-shelf minutes left as the dishes need. */
+export function hasShelfTime({ ovens, remaining }: Draft) {
+  if (!isPressed(ovens[0]!.oven)) {
+    return true;
+  }
+  let spareMin = 0;
+  for (const { oven, shelves, emptyMin } of ovens) {
+    shelves.forEach((freeMin, i) => {
+      spareMin += Math.max(
+        0,
+        oven.vacatedMin[i]! - Math.min(freeMin, emptyMin),
+      );
+    });
+  }
+  return remaining.every(({ dish, shortestMin }) => {
+    spareMin -= dish.alreadyIn ? 0 : dish.space * shortestMin;
+    return spareMin >= 0;
+  });
 }

@@ -1,10 +1,4 @@
-import {
-  canUse,
-  LOOKAHEAD,
-  without,
-  type Draft,
-  type OvenDraft,
-} from './draft';
+import { canUse, without, type Draft, type OvenDraft } from './draft';
 import { placeDish } from './placeDish';
 import { setTemperature } from './setTemperature';
 import { addRider, timeTurnUp } from './turnUp';
@@ -36,7 +30,7 @@ export function nextDrafts(draft: Draft) {
   const at = ovenToFill(draft);
   const trays = draft.remaining
     .filter(tray => canUse(tray, at.oven))
-    .slice(0, LOOKAHEAD);
+    .slice(0, draft.lookahead);
   const placed = trays.flatMap(tray => placeDish(draft, at, tray));
   const open = at.openTurnUp;
   if (open) {

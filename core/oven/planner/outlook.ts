@@ -1,6 +1,6 @@
-import { LOOKAHEAD, type Draft } from './draft';
+import type { Draft } from './draft';
 import { dryRun } from './dryRun';
-import { ridersFloor, trayFloor } from './floor';
+import { hasShelfTime, ridersFloor, trayFloor } from './floor';
 
 export interface Outlook {
   draft: Draft;
@@ -10,18 +10,18 @@ export interface Outlook {
   hope: number;
 }
 
-// The floor ignores that dishes queue for shelves, so it is seldom reached.
-// Hoping for a little less than it halves the steps on a family menu, and
-// hardly ever loses the best plan.
+// The floor ignores that dishes queue for shelves, so it is seldom reached. Hope
+// sits this far from it towards the dry run's cost, which halves the steps on a
+// family menu and now and then loses a slightly cheaper plan.
 const DOUBT = 0.2;
 
 /** Steers the search towards drafts that fit the time left. */
-const GUESS_PER_LATE_MIN = 20;
+const GUESS_PER_LATE_MIN = 200;
 
 /** Null for a draft with no hope of scoring less than `toBeat`. */
 export function outlookOf(draft: Draft, toBeat: number): Outlook | null {
   const { ovens } = draft;
-  const trays = draft.remaining.slice(0, LOOKAHEAD);
+  const trays = draft.remaining.slice(0, draft.lookahead);
   const committed = ovens.reduce(
     (sum, at) => sum + ridersFloor(at),
     draft.score,
@@ -30,7 +30,7 @@ export function outlookOf(draft: Draft, toBeat: number): Outlook | null {
   for (let i = 0; i < trays.length && floor < toBeat; i++) {
     floor += trayFloor(trays[i]!, ovens);
   }
-  if (floor >= toBeat) {
+  if (floor >= toBeat || !hasShelfTime(draft)) {
     return null;
   }
   const { cost, lateMin } = dryRun(ovens, trays);

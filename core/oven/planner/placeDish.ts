@@ -82,6 +82,7 @@ export function placeDish(draft: Draft, at: OvenDraft, tray: Tray): Draft[] {
     ? at.meatTemps.concat(dish.tempC).sort()
     : at.meatTemps;
   const placed: Draft = {
+    ...draft,
     ovens: withOven(draft, {
       ...at,
       justSet: false,
@@ -91,7 +92,6 @@ export function placeDish(draft: Draft, at: OvenDraft, tray: Tray): Draft[] {
     }),
     remaining: without(draft.remaining, tray),
     stays: [...draft.stays, stay],
-    turnUp: draft.turnUp,
     score: draft.score + scoreOf(stay),
   };
   return dish.isMeat && !meatTemps.includes(at.tempC)

@@ -4,7 +4,7 @@ import { searchAtLeastDelay } from './delay';
 import type { OvenMenu, OvenPlan } from './types';
 
 // Steps and never the clock end the search, so a menu always gets the same plan.
-export const FULL_STEPS = 8000;
+export const FULL_STEPS = 6000;
 
 /** For a rough cost, when many variations of a menu are being compared. */
 export const QUICK_STEPS = 600;

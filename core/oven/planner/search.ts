@@ -50,7 +50,7 @@ export class Search {
     return this.sweepUntil(() => this.best !== null || this.steps >= maxSteps);
   }
 
-  /** Stops when nothing can beat the best plan, or the steps run out. */
+  /** Stops when no draft has a hope of beating the best plan, or the steps run out. */
   findCheapest(maxSteps: number) {
     return this.sweepUntil(() => this.steps >= maxSteps);
   }

@@ -62,8 +62,7 @@ const patience = ({ dish, shortestMin }: Tray) =>
   dish.space * shortestMin + 2 * (dish.restMin + dish.maxWaitMin);
 
 /** The menu's dishes, least patient first. */
-export function toTrays(dishes: OvenDish[]): Tray[] {
-  const temps = temperaturesWorthTrying(dishes);
+export function toTrays(dishes: OvenDish[], temps: number[]): Tray[] {
   return dishes
     .map((dish, index) => {
       const settings = temps

@@ -13,7 +13,12 @@ import {
 } from './draft';
 import { endOnShelf, freeFor, HELD, occupy, withDish } from './shelves';
 import type { Tray } from './trays';
-import { earliestStartMin, earliestTurnUpMin, hasRoom } from './underway';
+import {
+  earliestStartMin,
+  earliestTurnUpMin,
+  hasRoom,
+  isPressed,
+} from './underway';
 
 // Drafting backwards meets the hot end of a turn-up first. Its two temperatures
 // are chosen, then riders hold their shelves while the hot dishes are placed,
@@ -28,10 +33,9 @@ const canRide = ({ dish, settings }: Tray, fromC: number, toC: number) =>
 export function openTurnUps(draft: Draft, at: OvenDraft, trays: Tray[]) {
   const temps = [...at.oven.readyAt.keys()];
   // Going hotter than any recipe asks only pays when time is short.
-  const hottestC =
-    at.oven.readyMin === Infinity
-      ? Math.max(...trays.map(tray => tray.dish.tempC))
-      : Infinity;
+  const hottestC = isPressed(at.oven)
+    ? Infinity
+    : Math.max(...trays.map(tray => tray.dish.tempC));
   const drafts: Draft[] = [];
   for (const toC of temps.filter(tempC => tempC <= hottestC)) {
     for (const fromC of temps.filter(tempC => tempC < toC)) {
@@ -145,7 +149,7 @@ function turnUpAt(
     emptyMin: Math.max(...shelves),
     openTurnUp: null,
   });
-  return [{ ovens, remaining: draft.remaining, stays, turnUp, score }];
+  return [{ ...draft, ovens, stays, turnUp, score }];
 }
 
 /**

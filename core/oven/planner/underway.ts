@@ -29,13 +29,16 @@ export function stayUnderway(dish: OvenDish, index: number): Stay | null {
   };
 }
 
+/** Whether there is a limit on how early things can go in. */
+export const isPressed = (oven: Oven) => oven.vacatedMin[0] !== Infinity;
+
 /** When the oven can first be at `tempC`, with enough shelves vacated for a dish. */
 export const earliestStartMin = (oven: Oven, dish: OvenDish, tempC: number) =>
   Math.min(oven.readyAt.get(tempC)!, oven.vacatedMin[dish.space - 1]!);
 
 /** Dishes already in must be out by the turn-up, unless they are to ride it. */
 export const earliestTurnUpMin = (oven: Oven) =>
-  Math.min(oven.readyMin, oven.vacatedMin[oven.room - 1]!);
+  oven.vacatedMin[oven.room - 1]!;
 
 /** Whether `shelves`, which include the stay's own, keep clear of dishes already in while it lasts. */
 export function hasRoom(
