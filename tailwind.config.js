@@ -29,6 +29,7 @@ module.exports = {
     ),
     fontSize: {
       chart: ['13px', '16px'],
+      'chart-name': ['15px', '20px'],
       small: ['0.8125rem', '1.125rem'],
       body: ['0.9375rem', '1.375rem'],
       large: ['1.1875rem', '1.625rem'],
@@ -36,11 +37,12 @@ module.exports = {
       step: ['34px', '40px'],
       countdown: ['72px', '84px'],
     },
+    // Not `serif` and `sans`: on a phone, NativeWind makes those the system's fonts.
     fontFamily: {
-      serif: 'Fraunces-Bold',
-      sans: 'PlusJakartaSans-Regular',
-      'sans-semibold': 'PlusJakartaSans-SemiBold',
-      'sans-bold': 'PlusJakartaSans-Bold',
+      fraunces: 'Fraunces-Bold',
+      jakarta: 'PlusJakartaSans-Regular',
+      'jakarta-semibold': 'PlusJakartaSans-SemiBold',
+      'jakarta-bold': 'PlusJakartaSans-Bold',
     },
     extend: {
       borderRadius: { card: '20px', field: '14px', pill: '34px' },

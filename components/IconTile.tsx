@@ -1,5 +1,6 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { TINTS, type Tint } from '../theme/tones';
 import Icon from './Icon';
@@ -15,7 +16,11 @@ export interface IconTileProps {
   size?: keyof typeof SIZES;
 }
 
-export default function IconTile({ glyph, tint, size = 'row' }: IconTileProps) {
+export default memo(function IconTile({
+  glyph,
+  tint,
+  size = 'row',
+}: IconTileProps) {
   return (
     <View
       className={clsx(
@@ -27,4 +32,4 @@ export default function IconTile({ glyph, tint, size = 'row' }: IconTileProps) {
       <Icon glyph={glyph} tone={tint} size={SIZES[size].icon} />
     </View>
   );
-}
+});

@@ -34,7 +34,7 @@ export default function TextBox({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         placeholderTextColor={useColors().muted}
-        className="min-h-12 w-12 grow px-3 font-sans text-body text-ink"
+        className="min-h-12 w-12 grow px-3 font-jakarta text-body text-ink"
       />
       {unit ? (
         <AppText tone="muted" className="pr-3">

@@ -12,6 +12,9 @@ export interface OvenProblem extends Stretch {
 export const isClashing = (stretch: Stretch) => stretch.tempsC.length > 1;
 export const isOverfull = (stretch: Stretch) => stretch.used > stretch.room;
 
+export const isInTrouble = (stretch: Stretch) =>
+  isClashing(stretch) || isOverfull(stretch);
+
 /** Whether a dish goes in before the oven can have reached its temperature. */
 function isRushed(stretch: Stretch, index: number, all: Stretch[]) {
   const goesIn = stretch.spells.some(

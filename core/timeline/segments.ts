@@ -15,6 +15,7 @@ export interface Segment extends Period {
 export interface Bar {
   timed: TimedDish;
   start: ScheduledStep;
+  extent: Period;
   segments: Segment[];
   /** Steps that are a moment along the way: baste, foil off, turn, carve. */
   marks: ScheduledStep[];
@@ -66,6 +67,10 @@ function barOf(timed: TimedDish, { steps: all, serveAt }: Schedule): Bar[] {
       timed,
       start,
       marks,
+      extent: {
+        from: segments[0]?.from ?? startAt,
+        to: Math.max(serveAt, endAt),
+      },
       segments: segments.filter(({ from, to }) => from < to),
     },
   ];
@@ -73,3 +78,20 @@ function barOf(timed: TimedDish, { steps: all, serveAt }: Schedule): Bar[] {
 
 export const barsOf = (schedule: Schedule) =>
   schedule.dishes.flatMap(timed => barOf(timed, schedule));
+
+/** The step that a tap at this time is meant for. */
+export function stepNear(
+  { marks, segments, start }: Bar,
+  at: number,
+  reachMs: number,
+) {
+  const distance = (step: ScheduledStep) => Math.abs(step.at - at);
+  const [mark] = marks
+    .filter(step => distance(step) <= reachMs)
+    .sort((a, b) => distance(a) - distance(b));
+  return (
+    mark ??
+    segments.find(({ from, to }) => from <= at && at < to)?.step ??
+    start
+  );
+}

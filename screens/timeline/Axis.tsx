@@ -2,32 +2,37 @@ import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { formatTick } from '../../core/format/clock';
 import { usePlan } from '../../hooks/usePlan';
-import Pin from './Pin';
+import { useChartScale } from './chartScale';
+import NowMarker from './NowMarker';
 import Track from './Track';
 import { useTicks } from './useTicks';
 
 export default function Axis() {
   const { schedule, words } = usePlan();
-  const ticks = useTicks();
+  const { left } = useChartScale();
   return (
-    <View className="overflow-hidden rounded-t-card bg-card pt-2">
-      <Track part="axis">
-        <View className="h-7">
-          <Pin at={schedule.serveAt}>
-            <AppText variant="chart" tone="good">
-              Serve
-            </AppText>
-          </Pin>
-        </View>
-        <View className="h-6">
-          {ticks.map(at => (
-            <Pin key={at} at={at}>
-              <AppText variant="chart" tone="muted">
-                {formatTick(at, words.display.uses24Hour)}
-              </AppText>
-            </Pin>
-          ))}
-        </View>
+    <View className="h-16 overflow-hidden rounded-t-card bg-card">
+      <Track underPinch="lay_out">
+        <AppText
+          variant="chart"
+          tone="good"
+          style={{ left: left(schedule.serveAt) }}
+          className="absolute top-4 -ml-8 w-16 text-center"
+        >
+          Serve
+        </AppText>
+        {useTicks().map(at => (
+          <AppText
+            key={at}
+            variant="chart"
+            tone="muted"
+            style={{ left: left(at) }}
+            className="absolute bottom-1 -ml-8 w-16 text-center"
+          >
+            {formatTick(at, words.display.uses24Hour)}
+          </AppText>
+        ))}
+        <NowMarker as="pill" />
       </Track>
     </View>
   );

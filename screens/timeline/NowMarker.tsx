@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { View } from 'react-native';
 import AppText from '../../components/AppText';
 import { clamp } from '../../core/collections';
@@ -7,16 +6,14 @@ import { SECOND } from '../../core/time';
 import { useNow } from '../../hooks/useNow';
 import { useDisplay } from '../../hooks/useSettings';
 import { useChartScale } from './chartScale';
-import Pin from './Pin';
 
 const HALF_THE_PILL = 52;
 
-export interface ChartPart {
-  part: 'axis' | 'grid' | 'row';
+interface NowMarkerProps {
+  as: 'pill' | 'line';
 }
 
-/** A pill on the axis, and a line that is firm across the bars and faint behind the names. */
-export default function NowMarker({ part }: ChartPart) {
+export default function NowMarker({ as }: NowMarkerProps) {
   // Short enough that the line moves by about a pixel at a time.
   const now = useNow(5 * SECOND);
   const { span, left, inset } = useChartScale();
@@ -24,22 +21,25 @@ export default function NowMarker({ part }: ChartPart) {
   if (now < span.from || now > span.to) {
     return null;
   }
+  if (as === 'line') {
+    return (
+      <View
+        style={{ left: left(now) }}
+        className="absolute inset-y-0 w-0.5 bg-ink opacity-60"
+      />
+    );
+  }
   const room = inset(HALF_THE_PILL);
-  return part === 'axis' ? (
-    <Pin at={clamp(now, { min: room.from, max: room.to })}>
-      <View className="mb-6 rounded-full bg-ink px-2 py-1">
+  return (
+    <View
+      style={{ left: left(clamp(now, { min: room.from, max: room.to })) }}
+      className="absolute top-3 -ml-16 w-[128px] items-center"
+    >
+      <View className="rounded-full bg-ink px-2 py-1">
         <AppText variant="chart" tone="on-strong">
           Now {formatTime(now, uses24Hour)}
         </AppText>
       </View>
-    </Pin>
-  ) : (
-    <View
-      style={{ left: left(now) }}
-      className={clsx(
-        'absolute inset-y-0 w-0.5 bg-ink',
-        part === 'grid' && 'opacity-25',
-      )}
-    />
+    </View>
   );
 }

@@ -18,6 +18,7 @@ test('a clash and too many trays are said in words, for each oven', async () => 
   sees(
     'Oven clash, 17:10–17:15.',
     /Try 195°C/,
-    'Main oven clash · too many trays',
+    'Main oven',
+    'clash · too many trays',
   );
 });

@@ -7,22 +7,14 @@ import { View } from 'react-native';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
-import { isJoint } from '../../core/records/dish';
-import type { ScheduledStep } from '../../core/schedule/types';
 import type { ScreenProps } from '../../navigation/routes';
 import CookButton from '../cooking/CookButton';
-import StepSheet from '../cooking/StepSheet';
-import Chart from './Chart';
-import StepList from './StepList';
+import Steps from './Steps';
 import { useViewport } from './useViewport';
-import WeightSheet from './WeightSheet';
 
 export default function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
   const [asList, setAsList] = useState(route.params.asList ?? false);
-  const [picked, setPicked] = useState<ScheduledStep | null>(null);
   const viewport = useViewport();
-  const dish = picked?.timed?.dish;
-  const close = () => setPicked(null);
 
   return (
     <Screen
@@ -56,17 +48,7 @@ export default function TimelineScreen({ route }: ScreenProps<'Timeline'>) {
         </View>
       }
     >
-      {asList ? (
-        <StepList onPick={setPicked} />
-      ) : (
-        <Chart viewport={viewport} onPick={setPicked} />
-      )}
-      {picked &&
-        (!asList && dish && isJoint(dish) ? (
-          <WeightSheet joint={dish} step={picked} onClose={close} />
-        ) : (
-          <StepSheet step={picked} onClose={close} />
-        ))}
+      <Steps asList={asList} viewport={viewport} />
     </Screen>
   );
 }

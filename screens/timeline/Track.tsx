@@ -1,27 +1,37 @@
 import type { PropsWithChildren } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useChartScale } from './chartScale';
-import NowMarker, { type ChartPart } from './NowMarker';
 
-const UNDER_THE_ROWS: ViewStyle = {
+const LAYER: ViewStyle = {
   position: 'absolute',
   top: 0,
   bottom: 0,
   left: 0,
+  transformOrigin: 'left',
 };
 
-/** The part of the chart that zooms and scrolls. Names stay put outside it. */
-export default function Track({
-  part,
-  children,
-}: PropsWithChildren<ChartPart>) {
+interface TrackProps extends PropsWithChildren {
+  /** Shapes can stretch. Words and fine lines can't, so they hide, or else keep their places. */
+  underPinch: 'stretch' | 'hide' | 'lay_out';
+}
+
+/** A layer of the chart that zooms and scrolls. */
+export default function Track({ underPinch, children }: TrackProps) {
+  const { zoom, laidOutZoom, scroll } = useChartScale().motion;
+  const ownZoom = underPinch === 'lay_out' ? zoom : laidOutZoom;
+
+  const size = useAnimatedStyle(() => ({ width: `${ownZoom.get() * 100}%` }));
+  const position = useAnimatedStyle(() => {
+    const scaleX = zoom.get() / ownZoom.get();
+    return underPinch === 'hide' && scaleX !== 1
+      ? { opacity: 0 }
+      : { opacity: 1, transform: [{ translateX: -scroll.get() }, { scaleX }] };
+  });
+
   return (
-    <Animated.View
-      style={[part === 'grid' && UNDER_THE_ROWS, useChartScale().trackStyle]}
-    >
+    <Animated.View aria-hidden style={[LAYER, size, position]}>
       {children}
-      <NowMarker part={part} />
     </Animated.View>
   );
 }

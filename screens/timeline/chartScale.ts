@@ -2,37 +2,40 @@ import type { Period } from '../../core/schedule/types';
 import { requiredContext } from '../../hooks/requiredContext';
 import type { Viewport } from './useViewport';
 
-export interface ChartScale
-  extends Pick<Viewport, 'trackStyle' | 'wasDragged'> {
-  span: Period;
-  /** Never more than the track's real width. It decides which labels fit. */
-  roughWidth: number;
-}
+/** Each dish and oven has a row: its name, and its bar under that. */
+export const ROW = { height: 68, barTop: 32, barHeight: 32 };
 
-const [ChartScaleContext, useScale] = requiredContext<ChartScale>('Chart');
+export const barTop = (row: number) => row * ROW.height + ROW.barTop;
 
-export { ChartScaleContext };
+const percent = (share: number) =>
+  `${Number((100 * share).toFixed(3))}%` as const;
 
-/** Places things by percentage, so that zooming resizes one track and redraws nothing. */
-export function useChartScale() {
-  const scale = useScale();
-  const { from, to } = scale.span;
-  const share = (ms: number) => ms / (to - from);
-  const percent = (ms: number) =>
-    `${Number((100 * share(ms)).toFixed(3))}%` as const;
+/** Where one period lies within another. In percentages, so that zooming needs no redraw. */
+export const boxWithin = (whole: Period, { from, to }: Period) => ({
+  left: percent((from - whole.from) / (whole.to - whole.from)),
+  width: percent((to - from) / (whole.to - whole.from)),
+});
+
+export function chartScale(
+  span: Period,
+  trackWidth: number,
+  motion: Viewport['motion'],
+) {
+  const msPerPixel = (span.to - span.from) / trackWidth;
   return {
-    ...scale,
-    left: (at: number) => percent(at - from),
-    box: (period: Period) => ({
-      left: percent(period.from - from),
-      width: percent(period.to - period.from),
-    }),
+    span,
+    motion,
+    msPerPixel,
+    box: (period: Period) => boxWithin(span, period),
+    left: (at: number) => boxWithin(span, { from: at, to: at }).left,
+    pixels: ({ from, to }: Period) => (to - from) / msPerPixel,
     /** The span, less this many pixels at each end. */
-    inset: (pixels: number) => {
-      const ms = ((to - from) * pixels) / scale.roughWidth;
-      return { from: from + ms, to: to - ms };
-    },
-    pixels: (period: Period) =>
-      share(period.to - period.from) * scale.roughWidth,
+    inset: (pixels: number) => ({
+      from: span.from + pixels * msPerPixel,
+      to: span.to - pixels * msPerPixel,
+    }),
   };
 }
+
+export const [ChartScaleContext, useChartScale] =
+  requiredContext<ReturnType<typeof chartScale>>('Chart');

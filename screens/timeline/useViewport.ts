@@ -8,8 +8,6 @@ import {
 import {
   cancelAnimation,
   clamp,
-  useAnimatedReaction,
-  useAnimatedStyle,
   useSharedValue,
   withDecay,
 } from 'react-native-reanimated';
@@ -20,31 +18,47 @@ const BUTTON_ZOOM = 2;
 /** Most of a roast happens in its last hour, so the buttons zoom on serving time. */
 const BUTTON_FOCUS = 0.93;
 const DRAG_STARTS_AT = 8;
+const PAGE_MARGINS = 40;
 
-/** Zoom and scroll, kept on the UI thread. React hears only when the zoom has doubled or halved. */
+/**
+ * Zoom and scroll, kept on the UI thread. As a map does, the chart only
+ * stretches under a pinch, and is laid out afresh when the fingers lift.
+ */
 export function useViewport() {
-  const [width, setWidth] = useState(useWindowDimensions().width);
-  const [roughZoom, setRoughZoom] = useState(1);
+  const [width, setWidth] = useState(
+    useWindowDimensions().width - PAGE_MARGINS,
+  );
+  const [settledZoom, setSettledZoom] = useState(1);
   const zoom = useSharedValue(1);
+  const laidOutZoom = useSharedValue(1);
   const scroll = useSharedValue(0);
-  const wasDragged = useSharedValue(false);
+  /** How far along the chart a finger came down, from 0 to 1, unless it went on to drag. */
+  const touch = useSharedValue<number | 'dragged' | null>(null);
 
-  function farthest(atZoom: number) {
+  function farthest() {
     'worklet';
-    return (atZoom - 1) * width;
+    return (zoom.get() - 1) * width;
   }
 
   function zoomAround(factor: number, focus: number) {
     'worklet';
-    const next = clamp(zoom.get() * factor, 1, MOST_ZOOM);
+    const before = zoom.get();
+    const after = clamp(before * factor, 1, MOST_ZOOM);
+    zoom.set(after);
     scroll.set(
       clamp(
-        ((scroll.get() + focus) * next) / zoom.get() - focus,
+        ((scroll.get() + focus) * after) / before - focus,
         0,
-        farthest(next),
+        (after - 1) * width,
       ),
     );
-    zoom.set(next);
+    return after;
+  }
+
+  function settleAt(newZoom: number) {
+    'worklet';
+    laidOutZoom.set(newZoom);
+    scheduleOnRN(setSettledZoom, newZoom);
   }
 
   const pinch = usePinchGesture({
@@ -52,51 +66,49 @@ export function useViewport() {
       'worklet';
       zoomAround(scaleChange, focalX);
     },
+    onDeactivate: () => {
+      'worklet';
+      settleAt(zoom.get());
+    },
   });
   const pan = usePanGesture({
     activeOffsetX: [-DRAG_STARTS_AT, DRAG_STARTS_AT],
-    averageTouches: true,
-    onBegin: () => {
+    maxPointers: 1,
+    onBegin: ({ x }) => {
       'worklet';
       cancelAnimation(scroll);
-      wasDragged.set(false);
+      touch.set((scroll.get() + x) / (zoom.get() * width));
     },
     onUpdate: ({ changeX }) => {
       'worklet';
-      wasDragged.set(true);
-      scroll.set(clamp(scroll.get() - changeX, 0, farthest(zoom.get())));
+      touch.set('dragged');
+      scroll.set(clamp(scroll.get() - changeX, 0, farthest()));
     },
     onDeactivate: ({ velocityX }) => {
       'worklet';
-      scroll.set(
-        withDecay({ velocity: -velocityX, clamp: [0, farthest(zoom.get())] }),
-      );
+      scroll.set(withDecay({ velocity: -velocityX, clamp: [0, farthest()] }));
     },
   });
 
-  useAnimatedReaction(
-    () => 2 ** Math.floor(Math.log2(zoom.get())),
-    (rough, before) => {
-      if (before !== null && rough !== before) {
-        scheduleOnRN(setRoughZoom, rough);
-      }
-    },
-  );
+  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A covered screen reports no width.
+    if (layout.width > 0 && layout.width !== width) {
+      scroll.set((scroll.get() * layout.width) / width);
+      setWidth(layout.width);
+    }
+  }
+
+  const zoomBy = (factor: number) => () =>
+    settleAt(zoomAround(factor, BUTTON_FOCUS * width));
+  const [motion] = useState({ zoom, laidOutZoom, scroll, touch });
 
   return {
     gesture: useSimultaneousGestures(pinch, pan),
-    trackStyle: useAnimatedStyle(() => ({
-      width: `${zoom.get() * 100}%`,
-      transform: [
-        { translateX: -Math.min(scroll.get(), (zoom.get() - 1) * width) },
-      ],
-    })),
-    roughWidth: width * roughZoom,
-    wasDragged,
-    onLayout: (event: LayoutChangeEvent) =>
-      setWidth(event.nativeEvent.layout.width || width),
-    zoomIn: () => zoomAround(BUTTON_ZOOM, BUTTON_FOCUS * width),
-    zoomOut: () => zoomAround(1 / BUTTON_ZOOM, BUTTON_FOCUS * width),
+    motion,
+    trackWidth: width * settledZoom,
+    onLayout,
+    zoomIn: zoomBy(BUTTON_ZOOM),
+    zoomOut: zoomBy(1 / BUTTON_ZOOM),
   };
 }
 
