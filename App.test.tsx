@@ -13,9 +13,7 @@ test('reopens in cooking mode, and takes the splash down', async () => {
 
 test('offers another try when storage fails to open', async () => {
   await renderApp([], new Phone(), ({ storage }) =>
-    jest
-      .spyOn(storage, 'getAllKeys')
-      .mockRejectedValueOnce(new Error('Locked')),
+    jest.spyOn(storage, 'readAll').mockRejectedValueOnce(new Error('Locked')),
   );
   await tap('Try again');
   sees('No plans yet');

@@ -1,6 +1,5 @@
 export interface KeyValueStorage {
-  getAllKeys(): Promise<string[]>;
-  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  readAll(): Promise<Record<string, string>>;
   /** One transaction: every entry is written, or none. */
   setMany(entries: Record<string, string>): Promise<void>;
 }

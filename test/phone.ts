@@ -18,9 +18,7 @@ const never = () => new Promise(() => {});
 function memoryStorage(disk) {
   return {
     writes: [],
-    getAllKeys: async () => [...disk.keys()],
-    getMany: async keys =>
-      Object.fromEntries(keys.map(key => [key, disk.get(key)])),
+    readAll: async () => Object.fromEntries(disk),
     async setMany(entries) {
       this.writes.push(Object.keys(entries));
       Object.entries(entries).forEach(([key, value]) => disk.set(key, value));

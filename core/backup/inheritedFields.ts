@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-const records = z.array(z.record(z.string(), z.unknown()));
+type Unchecked = Record<string, unknown>;
+
+const anyRecord = z.custom<Unchecked>(
+  value => typeof value === 'object' && value !== null,
+);
+const records = z.array(anyRecord);
 
 /** Only as much of the file's shape as it takes to look one record up from another. */
 export const outlineSchema = z.looseObject({
@@ -8,11 +13,9 @@ export const outlineSchema = z.looseObject({
   dishes: records,
   steps: records,
   shoppingItems: records,
-  settings: z.record(z.string(), z.unknown()),
+  settings: anyRecord,
   ruleOverrides: records,
 });
-
-type Unchecked = Record<string, unknown>;
 
 /** Fills in the fields whose default comes from another record, which a schema can't do. */
 export function withInheritedFields(file: z.infer<typeof outlineSchema>) {

@@ -141,14 +141,23 @@ test.each([
     'key order',
     JSON.stringify(Object.fromEntries(Object.entries(plainFile()).reverse())),
   ],
+  [
+    'a date as other programs write it',
+    changed(file => (file.plans[0].servingAt = '2027-01-10 19:00:00+0100')),
+  ],
+  [
+    'odd spacing in a name',
+    changed(file => (file.dishes[0].name = 'Poulet\u00a0\trôti\0')),
+  ],
   ['an unknown key', changed(file => (file.dishes[0].colour = 'golden'))],
 ])('%s makes no difference', (_, text) => {
   expect(readBackup(text)).toEqual(readBackup(JSON.stringify(plainFile())));
 });
 
 test.each([
-  ['', 'It is empty.'],
-  [JSON.stringify(plainFile()).slice(0, 300), "It is cut off or isn't JSON."],
+  ['', 'It is cut off or empty.'],
+  [JSON.stringify(plainFile()).slice(0, 300), 'It is cut off or empty.'],
+  ['{"plans": [],}', "It isn't valid JSON"],
   [
     Buffer.from(JSON.stringify(plainFile()), 'latin1').toString(),
     "It isn't UTF-8 text.",

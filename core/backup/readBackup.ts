@@ -38,11 +38,13 @@ function parseJson(text: string): unknown {
   const json = text.trim();
   try {
     return JSON.parse(json);
-  } catch {
+  } catch (error) {
+    const isCutOff =
+      json === '' || (json.startsWith('{') && !json.endsWith('}'));
     throw new Refusal(
-      json
-        ? "It is cut off or isn't JSON. Try another copy."
-        : 'It is empty. Try another copy.',
+      isCutOff
+        ? 'It is cut off or empty. Try another copy.'
+        : `It isn't valid JSON: ${(error as Error).message}`,
     );
   }
 }
@@ -99,7 +101,7 @@ export function readBackup(text: string): Backup {
   checkVersion(json);
   const outline = parse(outlineSchema, json);
   checkCounts(outline);
-  const file = parse(backupFileSchema, withInheritedFields(outline));
+  const file = parse(z.compile(backupFileSchema), withInheritedFields(outline));
   checkReferences(file);
 
   const { exportedAt, settings, ruleOverrides } = file;

@@ -4,11 +4,14 @@ import { syncRecordSchema } from '../sync/syncRecord';
 import { checkRecord } from './contents';
 import type { Entry } from './folder';
 import { addEntries, emptyLedger, type Ledger } from './ledger';
+import { endCookIfOver } from './ownCook';
 
 const VERSION = 'v1';
 const DEVICE = 'device';
 
-const entriesSchema = z.array(syncRecordSchema.extend({ unsent: z.boolean() }));
+const entriesSchema = z.compile(
+  z.array(syncRecordSchema.extend({ unsent: z.boolean() })),
+);
 
 function readEntries(json: string): Entry[] {
   return entriesSchema.parse(JSON.parse(json)).map(entry => {
@@ -22,7 +25,7 @@ function readEntries(json: string): Entry[] {
 
 /** One key that can't be read doesn't keep the rest from opening. */
 export function readStored(
-  stored: Record<string, string | null>,
+  stored: Record<string, string>,
   newDeviceId: string,
 ) {
   let ledger = emptyLedger(newDeviceId);
@@ -35,18 +38,18 @@ export function readStored(
       if (key.startsWith(`${VERSION}/${DEVICE}`)) {
         ledger = {
           ...ledger,
-          device: deviceSchema.parse(JSON.parse(json ?? '')),
+          device: deviceSchema.parse(JSON.parse(json)),
         };
         isFirstLaunch = false;
       } else {
-        folders.push(readEntries(json ?? ''));
+        folders.push(readEntries(json));
       }
     } catch {
       unreadableKeys.push(key);
     }
   }
   return {
-    ledger: addEntries(ledger, folders.flat()),
+    ledger: endCookIfOver(addEntries(ledger, folders.flat())),
     unreadableKeys,
     isFirstLaunch,
   };

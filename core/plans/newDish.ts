@@ -62,7 +62,10 @@ export function libraryDish(
   const dish: Dish = {
     ...blankDish(meal, kitchen),
     ...entry.dish,
-    ownSteps: entry.steps.map(step => ({ id: kitchen.newId(), ...step })),
+    ownSteps: entry.steps.map((step, index) => ({
+      id: String(index),
+      ...step,
+    })),
     ingredients: Object.entries(entry.perPerson).map(([name, perPerson]) => ({
       name,
       perPerson,

@@ -10,7 +10,7 @@ export const TIMINGS = [
   'before serving',
 ] as const;
 
-export interface OwnStepForm {
+interface OwnStepForm {
   text: string;
   minutes: string;
   timing: (typeof TIMINGS)[number];

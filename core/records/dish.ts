@@ -93,7 +93,7 @@ export type MeatType = (typeof MEAT_TYPES)[number];
 export type Doneness = (typeof DONENESSES)[number];
 export type OwnStep = z.infer<typeof ownStepSchema>;
 export type Ingredient = z.infer<typeof ingredientSchema>;
-export type OvenType = 'conventional' | 'fan';
+type OvenType = 'conventional' | 'fan';
 
 /** A meat that is timed by its weight. */
 export type Joint = Dish & { meatType: MeatType; weightKg: number };
@@ -110,7 +110,7 @@ export const isOven = (appliance: Appliance): appliance is OvenType =>
 export const airFryerLimitMessage = (limit: string) =>
   `An air fryer takes ${limit} at most. Use an oven or a smaller joint.`;
 
-export const dishSchema = dishFields
+const soundDish = dishFields
   .refine(dish => dish.manualCookMin !== null || isJoint(dish), {
     path: ['manualCookMin'],
     error: 'Enter a cooking time, or a meat and its weight.',
@@ -139,3 +139,6 @@ export const dishSchema = dishFields
       error: 'Two of its own steps have the same id.',
     },
   );
+
+// Compiled, because start-up, sync and restore each check thousands of dishes.
+export const dishSchema = z.compile(soundDish);

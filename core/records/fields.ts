@@ -16,17 +16,27 @@ export const minutes = (range: Range) => wholeNumber(range, 'minutes');
 export const text = (maxLength: number) =>
   z
     .string()
-    .trim()
+    // Pasted text can bring line breaks, tabs and worse.
+    .overwrite(typed => typed.replace(/[\s\p{Cc}]+/gu, ' ').trim())
     .max(maxLength, { error: `Keep it to ${maxLength} characters.` });
 
 export const id = z.string().min(1).max(200);
 
 export const name = text(LIMITS.nameLength).min(1, { error: 'Enter a name.' });
 
-export const instant = z.iso.datetime({
-  offset: true,
-  error: 'It needs a real date and time, with its time zone.',
-});
+/** Other programs write "2027-12-25 14:00:00+0000" for the same moment. */
+const withIsoPunctuation = (time: string) =>
+  time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+
+export const instant = z
+  .string()
+  .overwrite(withIsoPunctuation)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'It needs a real date and time, with seconds and a time zone.',
+    }),
+  );
 
 /** Always the conventional oven's figure, whatever the appliance. */
 export const tempC = wholeNumber(LIMITS.tempC, '°C');

@@ -6,6 +6,17 @@ export default function ClockControls({
   services: { clock, notifier },
 }: PanelProps) {
   const { centre } = notifier;
+  const jump = () => clock.moveTo(centre.scheduled[0]?.at ?? clock.now());
+
+  async function answerAndJump() {
+    for (const { id } of centre.fired.filter(
+      alert => alert.at === centre.fired.at(-1)?.at,
+    )) {
+      await notifier.respond({ alertId: id, action: 'done' });
+    }
+    jump();
+  }
+
   return (
     <section>
       <h2>The phone's clock</h2>
@@ -14,12 +25,12 @@ export default function ClockControls({
         <button
           className="main"
           disabled={centre.scheduled.length === 0}
-          onClick={() => clock.moveTo(centre.scheduled[0]?.at ?? clock.now())}
+          onClick={jump}
         >
           Jump to next alert
         </button>
-        <button onClick={() => clock.moveBy(-clock.offset())}>
-          Back to real time
+        <button disabled={centre.fired.length === 0} onClick={answerAndJump}>
+          Answer it and jump
         </button>
       </div>
       <div className="row">
@@ -29,6 +40,7 @@ export default function ClockControls({
             {minutes} min
           </button>
         ))}
+        <button onClick={() => clock.moveBy(-clock.offset())}>Real time</button>
       </div>
     </section>
   );

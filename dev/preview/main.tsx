@@ -7,11 +7,17 @@ import './panel.css';
 import './phone.css';
 import { createPreviewServices } from './previewServices';
 
+declare global {
+  interface Window {
+    /** The browser tests and benchmarks work the stand-ins through this, as the panel does. */
+    standIns: ReturnType<typeof createPreviewServices>;
+  }
+}
+
 const services = createPreviewServices();
 const store = createStore(services);
 
-// The browser tests and benchmarks work the stand-ins through this, as the panel does.
-Object.assign(window, { standIns: services });
+window.standIns = services;
 
 const rootAt = (id: string) =>
   createRoot(document.getElementById(id) as HTMLElement);

@@ -17,7 +17,7 @@ test("writes 2,000 plans in one transaction, and reads them within SQLite's limi
 
   expect(native.setValues).toHaveBeenCalledTimes(1);
   expect(native.setValues.mock.lastCall[0]).toBe('trimmings');
-  expect(await storage.getMany(await storage.getAllKeys())).toEqual(plans);
+  expect(await storage.readAll()).toEqual(plans);
 });
 
 test("the adapters' notes are not among the app's keys", async () => {
@@ -25,8 +25,7 @@ test("the adapters' notes are not among the app's keys", async () => {
 
   await installNotes.setItem('note', 'yes');
 
-  expect(await storage.getAllKeys()).toEqual([]);
-  expect(await storage.getMany(['note'])).toEqual({ note: null });
+  expect(await storage.readAll()).toEqual({});
 });
 
 test('a failed write rejects', async () => {

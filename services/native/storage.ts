@@ -7,8 +7,8 @@ const KEYS_PER_READ = 900;
 const database = createAsyncStorage('trimmings');
 
 export const storage: KeyValueStorage = {
-  getAllKeys: () => database.getAllKeys(),
-  async getMany(keys) {
+  async readAll() {
+const keys = await database.getAllKeys();
     const values = {};
     for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
       const batch = keys.slice(from, from + KEYS_PER_READ);

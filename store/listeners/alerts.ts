@@ -77,7 +77,7 @@ export function startAlerts({
 
   watch(selectAlertSources, rebuild);
   watch(state => state.status.alertPermission, rebuild);
-  foreground.onChange(isActive => isActive && rebuild());
+  foreground.onChange(rebuild);
   rebuild();
   return rebuild;
 }

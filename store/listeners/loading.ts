@@ -11,11 +11,10 @@ export async function load({ services, dispatch, watch }: StoreContext) {
   readClockSetting();
   foreground.onChange(readClockSetting);
 
-  const values = await new Promise<Record<string, string | null>>(resolve => {
+  const values = await new Promise<Record<string, string>>(resolve => {
     const read = () =>
       storage
-        .getAllKeys()
-        .then(keys => storage.getMany(keys))
+        .readAll()
         .then(resolve, () => dispatch(statusChanged({ load: 'failed' })));
     watch(
       state => state.status.load,

@@ -113,7 +113,7 @@ test.each([
 test('nothing is written until a failed load has been tried again', async () => {
   const phone = await withTwoPlans();
   await phone.restart(({ storage }) =>
-    jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('Locked')),
+    jest.spyOn(storage, 'readAll').mockRejectedValueOnce(new Error('Locked')),
   );
   phone.services.foreground.setActive(false);
   await settled();
