@@ -1,3 +1,4 @@
+import { DISH_LIBRARY, type LibraryKey } from '../core/data/dishLibrary';
 import {
   changeDish,
   describeSwitch,
@@ -5,6 +6,7 @@ import {
   removeDish,
   saveDish,
 } from '../core/plans/editDishes';
+import { libraryDish } from '../core/plans/newDish';
 import {
   setDetails,
   setReminders,
@@ -44,6 +46,11 @@ export function usePlanEdits() {
     },
     saveDish: (dish: Dish) =>
       edit(meal => saveDish(meal, dish), { say: describeSwitch(shown, dish) }),
+    addFromLibrary: (key: LibraryKey) =>
+      edit((meal, kitchen) => saveDish(meal, libraryDish(key, meal, kitchen)), {
+        say: `${DISH_LIBRARY[key].dish.name} added.`,
+        undoLabel: 'Add',
+      }),
     saveDishes: (dishes: Dish[]) => edit(meal => dishes.reduce(saveDish, meal)),
     markThawed: (dish: Dish) =>
       edit(meal => changeDish(meal, dish.id, { frozen: false })),

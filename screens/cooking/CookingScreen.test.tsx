@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { at, CHICKEN, side } from '../../test/kitchen';
+import { at, CHICKEN, mealOf, side } from '../../test/kitchen';
 import { cooking } from '../../test/phone';
 import { renderApp, sees, seesNo, tap, type } from '../../test/renderApp';
 
@@ -79,4 +79,24 @@ test('an iPhone is told once about the watch', async () => {
   screen.unmount();
   await renderApp([], phone.kill());
   seesNo('Wearing an Apple Watch?');
+});
+
+test('starting another plan asks before it ends this cook', async () => {
+  const phone = await cookingAt('12:00');
+  const supper = mealOf([CHICKEN], {
+    name: 'Supper',
+    servingAt: '2027-01-10T21:00:00Z',
+    remind: true,
+  });
+  await act(() => phone.add(supper));
+  await act(() =>
+    phone.services.notifier.respond({
+      alertId: phone.centre.scheduled.at(-1).id,
+      action: 'open',
+    }),
+  );
+  await tap('Start cooking');
+  sees('Leave Sunday dinner?');
+  await tap('Cook this instead');
+  sees('Dinner at 21:00');
 });

@@ -8,6 +8,7 @@ import { usePlan } from '../../hooks/usePlan';
 import OvenBanner from '../oven/OvenBanner';
 import AlertTrouble from './AlertTrouble';
 import CallButtons from './CallButtons';
+import CallCard from './CallCard';
 import CookingHeader from './CookingHeader';
 import CookingLinks from './CookingLinks';
 import CookingNow from './CookingNow';
@@ -27,16 +28,7 @@ export default function CookingScreen() {
   const { now, call, laterSteps } = useAgenda();
   const { height, fontScale } = useWindowDimensions();
   const [picked, setPicked] = useState<ScheduledStep | null>(null);
-  const [isLeaving, setLeaving] = useState(false);
-
-  // The screen stays for as long as the cook does, however that ends.
-  usePreventRemove(isCooking, () => setLeaving(true));
-  const hasLeft = useIsFocused() && !isCooking && plan.status !== 'finished';
-  useEffect(() => {
-    if (hasLeft) {
-      navigation.goBack();
-    }
-  }, [hasLeft, navigation]);
+  const leaveQuestion = useLeaveGuard();
 
   if (plan.status === 'finished') {
     return <Finish />;

@@ -13,6 +13,7 @@ import { CATEGORY_LABELS } from '../../core/format/labels';
 import { blankDish, libraryDish } from '../../core/plans/newDish';
 import { CATEGORIES, isMeat } from '../../core/records/dish';
 import { useDishForm } from '../../hooks/useDishForm';
+import { useHasOpened } from '../../hooks/useFirstScreenful';
 import { useKitchen } from '../../hooks/useKitchen';
 import { usePlan } from '../../hooks/usePlan';
 import { usePlanEdits } from '../../hooks/usePlanEdits';
@@ -37,6 +38,7 @@ export default function DishScreen({ navigation, route }: ScreenProps<'Dish'>) {
         : { ...blankDish(meal, kitchen()), name }),
   );
   const form = useDishForm(original);
+  const hasOpened = useHasOpened();
   const guard = useDiscardGuard(form.isChanged);
 
   function backToPlan() {
@@ -92,8 +94,8 @@ export default function DishScreen({ navigation, route }: ScreenProps<'Dish'>) {
         </FieldRow>
         {isMeat(form.dish) && <MeatFields form={form} />}
         <CookingFields form={form} />
-        <SharingFields form={form} />
-        <OwnSteps form={form} />
+        {hasOpened && <SharingFields form={form} />}
+        {hasOpened && <OwnSteps form={form} />}
       </Page>
       {guard.question}
     </Screen>

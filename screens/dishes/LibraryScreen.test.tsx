@@ -15,3 +15,11 @@ test("a search narrows the library, or leads to a dish of the cook's own", async
   await tap('Save dish');
   sees('Trifle', 'Oven · 200°C · 5 min');
 });
+
+test('sides are added with one tap each', async () => {
+  await renderPlan(mealOf([]));
+  await tap('Add dish', 'Add Peas', 'Add Gravy');
+  sees('10 min on the hob · in this plan');
+  await tap('Back');
+  sees('2 dishes');
+});

@@ -16,6 +16,7 @@ import { CATEGORY_LABELS } from '../../core/format/labels';
 import { capitalise } from '../../core/format/words';
 import { isFull, PLAN_IS_FULL } from '../../core/plans/editDishes';
 import { searchLibrary } from '../../core/plans/searchLibrary';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { usePlan } from '../../hooks/usePlan';
 import type { ScreenProps } from '../../navigation/routes';
 import LibraryRow from './LibraryRow';
@@ -27,9 +28,11 @@ export default function LibraryScreen({
   const { meal } = usePlan();
   const [query, setQuery] = useState('');
   const name = capitalise(query.trim());
-  const groups = [
-    ...groupBy(searchLibrary(query), key => DISH_LIBRARY[key].dish.category),
-  ];
+  const byCategory = groupBy(
+    searchLibrary(query),
+    key => DISH_LIBRARY[key].dish.category,
+  );
+  const groups = useFirstScreenful([...byCategory], 1);
 
   if (isFull(meal)) {
     return (

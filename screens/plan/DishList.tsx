@@ -11,6 +11,7 @@ import Section from '../../components/Section';
 import { dishTile } from '../../components/tiles';
 import { count, lines } from '../../core/format/words';
 import { describeDish, describeWait } from '../../core/schedule/describeDish';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { usePlan } from '../../hooks/usePlan';
 import { useStack } from '../../navigation/routes';
 import ArrangeRow from './ArrangeRow';
@@ -19,6 +20,7 @@ export default function DishList() {
   const navigation = useStack();
   const { plan, schedule, words } = usePlan();
   const [isArranging, setArranging] = useState(false);
+  const shownDishes = useFirstScreenful(schedule.dishes, 6);
   const addDish = () => {
     setArranging(false);
     navigation.navigate('Library', { planId: plan.id });
@@ -50,7 +52,7 @@ export default function DishList() {
       }}
     >
       <RowGroup>
-        {schedule.dishes.map((timed, index) =>
+        {shownDishes.map((timed, index) =>
           isArranging ? (
             <ArrangeRow key={timed.dish.id} dish={timed.dish} index={index} />
           ) : (

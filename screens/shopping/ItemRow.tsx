@@ -5,29 +5,28 @@ import { Pressable, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import { memoByValue } from '../../components/memoByValue';
 import type { ShoppingLine } from '../../core/shopping/shoppingList';
 
 interface ItemRowProps {
   line: ShoppingLine;
-  onTick: (checked: boolean) => void;
-  onEdit: () => void;
+  onSave: (item: ShoppingLine['item']) => void;
+  onEdit: (line: ShoppingLine) => void;
 }
 
-export default function ItemRow({
-  line: {
-    text,
-    quantity,
-    item: { checked },
-  },
-  onTick,
+export default memoByValue(function ItemRow({
+  line,
+  onSave,
   onEdit,
 }: ItemRowProps) {
+  const { text, quantity, item } = line;
+  const { checked } = item;
   return (
     <View className="-mr-3 flex-row items-center">
       <Pressable
         role="checkbox"
         aria-checked={checked}
-        onPress={() => onTick(!checked)}
+        onPress={() => onSave({ ...item, checked: !checked })}
         className="min-h-14 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
       >
         <View
@@ -56,8 +55,8 @@ export default function ItemRow({
         tone="muted"
         icon={Pencil}
         label={`Edit ${text}`}
-        onPress={onEdit}
+        onPress={() => onEdit(line)}
       />
     </View>
   );
-}
+});

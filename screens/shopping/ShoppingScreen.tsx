@@ -14,6 +14,7 @@ import Section from '../../components/Section';
 import TextButton from '../../components/TextButton';
 import { count, dotted } from '../../core/format/words';
 import type { ShoppingLine } from '../../core/shopping/shoppingList';
+import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { usePlan } from '../../hooks/usePlan';
 import { useSharing } from '../../hooks/useSharing';
 import { useShoppingEdits, useShoppingList } from '../../hooks/useShoppingList';
@@ -26,6 +27,7 @@ export default function ShoppingScreen() {
   const { newLine, save, putBackRemoved } = useShoppingEdits();
   const { shareShopping } = useSharing();
   const [editing, setEditing] = useState<ShoppingLine | null>(null);
+  const shownAisles = useFirstScreenful(aisles, 2);
   const tickedCount = lines.filter(line => line.item.checked).length;
 
   return (
@@ -67,15 +69,15 @@ export default function ShoppingScreen() {
             )}
           </AppText>
         )}
-        {aisles.map(({ aisle, lines: inAisle }) => (
+        {shownAisles.map(({ aisle, lines: inAisle }) => (
           <Section key={aisle} title={aisle}>
             <RowGroup>
               {inAisle.map(line => (
                 <ItemRow
                   key={line.item.id}
                   line={line}
-                  onTick={checked => save({ ...line.item, checked })}
-                  onEdit={() => setEditing(line)}
+                  onSave={save}
+                  onEdit={setEditing}
                 />
               ))}
             </RowGroup>
