@@ -119,5 +119,5 @@ export function describeNoFit({ meal, dishes }: Schedule) {
       )} on ${formatShelves(
         room,
       )}. Check the plan's ovens, or the room that the dish takes.`
-    : 'Nothing more fits around the dishes that are in. Try again once one is out.';
+    : 'It is too late to rearrange the oven. Move a dish to the air fryer, or cook it once the others are out.';
 }

@@ -161,3 +161,9 @@ test('a dish that fits no oven is named', () => {
     'no room for the turkey on 1 shelf',
   );
 });
+
+test('once the oven has been turned up, it is too late to sort again', async () => {
+  const phone = await cooking(sortOven(SUNDAY, [], null).meal);
+  await phone.done('17:35', 'Turn the oven up to 220°C');
+  expect(sortOven(phone.schedule.meal, [], at('17:36'))).toBeNull();
+});

@@ -6,6 +6,7 @@ import type { Meal } from '../records/meal';
 import { dialOffset } from '../schedule/appliances';
 import { buildSchedule } from '../schedule/buildSchedule';
 import { restMinOf } from '../schedule/cookTime';
+import { doneAt, progressOf } from '../schedule/progress';
 import type { Schedule, TimedDish } from '../schedule/types';
 import { minutesBetween, startOfMinute } from '../time';
 import { ovenNeeds } from './needs';
@@ -61,7 +62,7 @@ function verdictOn(dishes: Dish[]) {
 }
 
 /**
- * Fits a meal's dishes into its ovens, or gives null if one fits in none.
+ * Fits a meal's dishes into its ovens, or gives null if that can't be done.
  * `cookingAt` is the time now, for a cook that is under way.
  */
 export function sortOven(
@@ -70,7 +71,11 @@ export function sortOven(
   cookingAt: number | null,
   maxSteps?: number,
 ): SortedMeal | null {
-  const { serveAt, shortfall, dishes } = buildSchedule(meal, overrides);
+  const { serveAt, shortfall, dishes, turnUp } = buildSchedule(meal, overrides);
+  // The planner takes an oven to be at the temperature that its dishes went in at.
+  if (turnUp && doneAt(progressOf(meal.steps), turnUp.stepId) !== null) {
+    return null;
+  }
   const toPlace = dishes.filter(
     timed => timed.oven !== null && timed.stage !== 'out',
   );
