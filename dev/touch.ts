@@ -1,36 +1,53 @@
 import type { Page } from '@playwright/test';
 import { range } from '../core/collections';
 
-type Point = [x: number, y: number];
-
-/** Real touch events: each finger goes down at its first point and lifts at its second. */
-export async function dragFingers(
+/** Real touch events along the line `y`. Each finger goes down at `from` and lifts at `to`. */
+async function moveFingers(
   page: Page,
-  fingers: [from: Point, to: Point][],
+  y: number,
+  fingers: { from: number; to: number }[],
   moves = 12,
 ) {
   const input = await page.context().newCDPSession(page);
-  const pointsAt = (share: number) =>
-    fingers.map(([[x, y], [toX, toY]], id) => ({
-      id,
-      x: x + (toX - x) * share,
-      y: y + (toY - y) * share,
-    }));
-
-  await input.send('Input.dispatchTouchEvent', {
-    type: 'touchStart',
-    touchPoints: pointsAt(0),
-  });
-  for (const move of range(1, moves)) {
-    await input.send('Input.dispatchTouchEvent', {
-      type: 'touchMove',
-      touchPoints: pointsAt(move / moves),
+  const touch = (type: 'touchStart' | 'touchMove', share: number) =>
+    input.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fingers.map(({ from, to }, id) => ({
+        id,
+        x: from + (to - from) * share,
+        y,
+      })),
     });
+
+  await touch('touchStart', 0);
+  for (const move of range(1, moves)) {
+    await touch('touchMove', move / moves);
   }
-  // Lifting while moving is a fling, and Chromium swallows the tap after one.
-  await page.waitForTimeout(120);
   await input.send('Input.dispatchTouchEvent', {
     type: 'touchEnd',
     touchPoints: [],
   });
+}
+
+export const swipe = (
+  page: Page,
+  y: number,
+  from: number,
+  to: number,
+  moves?: number,
+) => moveFingers(page, y, [{ from, to }], moves);
+
+export function pinch(
+  page: Page,
+  y: number,
+  fromGap: number,
+  toGap: number,
+  moves?: number,
+) {
+  const middle = (page.viewportSize()?.width ?? 0) / 2;
+  const fingers = [-0.5, 0.5].map(side => ({
+    from: middle + side * fromGap,
+    to: middle + side * toGap,
+  }));
+  return moveFingers(page, y, fingers, moves);
 }
