@@ -92,10 +92,11 @@ module.exports = {
     { files: ['./index.js'], rules: forbidImports(deviceLibraries, tooling) },
     {
       files: ['dev/**'],
+      env: { browser: true, node: true },
       rules: forbidImports(deviceLibraries, nativeServices),
     },
     {
-      files: ['test/**', '*.test.*'],
+      files: ['test/**', '*.test.*', 'playwright.config.ts'],
       env: { jest: true, node: true },
       rules: forbidImports(),
     },

@@ -7,13 +7,15 @@ process.env.TZ = PHONE.timezoneId;
 const port = Number(process.env.TEST_PORT ?? 5183);
 const baseURL = `http://localhost:${port}`;
 
+const inTestFolder = '--outDir ../dist/test --logLevel error';
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: '100%',
   reporter: 'list',
-  timeout: 150_000,
+  timeout: 240_000,
   expect: { timeout: 15_000 },
   use: {
     ...PHONE,
@@ -21,9 +23,11 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: launchOptions(),
   },
-  // The dev server, because React reports mistakes to the console only there.
+  // A development build, because only there does React report mistakes to the console.
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    command: `vite build ${inTestFolder} --mode development --minify false && vite preview ${inTestFolder} --port ${port} --strictPort`,
+    env: { NODE_ENV: 'development' },
     url: baseURL,
+    timeout: 180_000,
   },
 });

@@ -22,7 +22,7 @@ export const sampleKitchen = (now: number): Kitchen => ({
 });
 
 /** A library dish by its key, or a dish of the cook's own. */
-export type SampleDish = LibraryKey | Partial<Dish>;
+type SampleDish = LibraryKey | Partial<Dish>;
 
 export function sampleMeal(
   dishes: SampleDish[],

@@ -23,7 +23,6 @@ export const TINTS = {
 
 export type Tone = keyof typeof TEXT_TONES;
 export type Tint = keyof typeof TINTS;
-export type ColorRole = keyof typeof colors.light;
 
 /** For icons and drawings, which take a value where everything else takes a class. */
 export const useColors = () =>

@@ -13,7 +13,7 @@ export type TypedWeight =
   | { unit: 'kg'; kg: string }
   | { unit: 'lb'; lb: string; oz: string };
 
-export type WeightReading =
+type WeightReading =
   | { weightKg: number; error?: undefined }
   | { weightKg?: undefined; error: string };
 

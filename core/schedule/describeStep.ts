@@ -8,7 +8,7 @@ import type { ScheduledStep, TimedDish } from './types';
 import type { Wording } from './wording';
 
 /** Written to make sense alone, on a watch. */
-export interface StepText {
+interface StepText {
   title: string;
   body: string;
 }

@@ -5,7 +5,7 @@ export const firstStepAt = (schedule: Schedule) =>
   schedule.steps[0]?.at ?? schedule.serveAt;
 
 /** The next step that dinner has to wait for. */
-export const nextEssentialStep = (schedule: Schedule) =>
+const nextEssentialStep = (schedule: Schedule) =>
   schedule.steps.find(step => step.state === 'pending' && !step.optional);
 
 export const startsInThePast = (schedule: Schedule, now: number) =>

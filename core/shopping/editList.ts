@@ -3,7 +3,7 @@ import type { Meal } from '../records/meal';
 import type { ShoppingItem } from '../records/shoppingItem';
 import type { ShoppingLine } from './shoppingList';
 
-export type ItemWords = Pick<ShoppingItem, 'text' | 'quantity'>;
+type ItemWords = Pick<ShoppingItem, 'text' | 'quantity'>;
 
 export const saveItem = (meal: Meal, item: ShoppingItem): Meal => ({
   ...meal,

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { OUTPUT } from './paths';
 import { reactNative } from './reactNativeCli';
@@ -42,6 +42,15 @@ function toolingIn(bundle: string) {
     );
 }
 
+/** NativeWind can give a class one font in the preview and another on a phone. */
+function fontsMissingFrom(bundle: string) {
+  const code = readFileSync(bundle, 'utf8');
+  return readdirSync('assets/fonts')
+    .filter(file => file.endsWith('.ttf'))
+    .map(file => path.basename(file, '.ttf'))
+    .filter(font => !code.includes(font));
+}
+
 function bytecodeMegabytes(bundle: string) {
   const bytecode = `${bundle}.hbc`;
   execFileSync(HERMESC, [
@@ -59,8 +68,9 @@ function bytecodeMegabytes(bundle: string) {
 // One at a time: the platforms share NativeWind's cache.
 for (const platform of ['ios', 'android']) {
   const bundle = makeBundle(platform);
-  for (const file of toolingIn(bundle)) {
-    console.error(`✗ The ${platform} bundle holds ${file}`);
+  const faults = [...toolingIn(bundle).map(file => `holds ${file}`), ...fontsMissingFrom(bundle).map(font => `never uses ${font}`)];
+for (const fault of faults) {
+console.error(`✗ The ${platform} bundle ${fault}`);
     process.exitCode = 1;
   }
   const megabytes = bytecodeMegabytes(bundle);

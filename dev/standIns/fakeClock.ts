@@ -22,5 +22,3 @@ export function createFakeClock(baseNow: () => number) {
     offset: () => offset,
   };
 }
-
-export type FakeClock = ReturnType<typeof createFakeClock>;

@@ -2,7 +2,7 @@ import { isNewer, type SyncRecord } from '../../core/sync/syncRecord';
 import { SyncRefusedError, type SyncStore } from '../../services/syncStore';
 import { createSignal } from './signal';
 
-export interface CloudConditions {
+interface CloudConditions {
   delayMs: number;
   offline: boolean;
   refuse: boolean;

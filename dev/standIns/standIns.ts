@@ -62,5 +62,3 @@ export function createStandIns(
     syncStore: cloud.connect(),
   };
 }
-
-export type StandIns = ReturnType<typeof createStandIns>;

@@ -12,7 +12,7 @@ export class App {
 
   async open() {
     await this.page.goto('/');
-    await this.page.getByText('Your plans').waitFor({ timeout: 90000 });
+    await this.sees('Your plans');
     await this.moveTo('09:00');
     return this;
   }
@@ -123,7 +123,7 @@ export class App {
 
 export const test = base.extend({
   /** Any console error fails the test, and so does any request that leaves the preview. */
-  app: async ({ page, hasTouch, baseURL }, use) => {
+  app: async ({ page, hasTouch, baseURL }, runTest) => {
     const faults = [];
     page.on(
       'console',
@@ -135,7 +135,7 @@ export const test = base.extend({
       request =>
         new URL(request.url()).origin !== baseURL && faults.push(request.url()),
     );
-    await use(await new App(page, hasTouch).open());
+    await runTest(await new App(page, hasTouch).open());
     expect(faults).toEqual([]);
   },
 });

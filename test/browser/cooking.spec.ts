@@ -128,6 +128,16 @@ test.describe('with the panel', () => {
     await app.seesNo('Alerts may come late.');
   });
 
+  test('a whole cook can be answered from the alerts alone', async ({
+    app,
+    page,
+  }) => {
+    await startChicken(app, '16:00');
+    await page.getByLabel('App in background').check();
+    await app.tap('Jump to next alert', ...Array(5).fill('Answer it and jump'));
+    await app.seesFigures('Served 18:00');
+  });
+
   test('a Christmas dinner cooks from preheat to serve, with a reload in the middle', async ({
     app,
     page,

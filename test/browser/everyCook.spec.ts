@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { expect, test } from './app';
 import { tour } from './tour';
 
@@ -49,45 +49,64 @@ function layoutFaults() {
   ];
 }
 
-for (const colorScheme of ['light', 'dark']) {
-  test(`axe finds no violation on any screen or sheet, ${colorScheme}`, async ({
-    app,
-    page,
-  }) => {
-    await page.emulateMedia({ colorScheme });
-    await tour(app, async name => {
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-          name,
-        )
-        .toEqual([]);
-    });
-  });
+async function keepPicture(page, name) {
+  if (process.env.SCREENSHOTS) {
+    await page.screenshot({ path: `test-results/screens/${name}.png` });
+  }
 }
+
+const nextFrame = page =>
+  page.evaluate(
+    () =>
+      new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve))),
+  );
+
+test('axe finds no violation on any screen or sheet, light or dark', async ({
+  app,
+  page,
+}) => {
+  await page.evaluate(axe.source);
+  await tour(app, async name => {
+    // A control stays dimmed for a moment after a tap.
+    await expect(page.locator(':active')).toHaveCount(0);
+    for (const colorScheme of ['dark', 'light']) {
+      await page.emulateMedia({ colorScheme });
+      await nextFrame(page);
+      const violations = await page.evaluate(async () => {
+        const results = await window.axe.run({ resultTypes: ['violations'] });
+        return results.violations.map(
+          ({ id, nodes }) => `${id}: ${nodes[0].html}`,
+        );
+      });
+      expect.soft(violations, `${name}, ${colorScheme}`).toEqual([]);
+      await keepPicture(page, `${colorScheme}/${name}`);
+    }
+  });
+});
 
 const SHAPES = {
-  'at 320 wide': { width: 320, height: 568, fontSize: 16 },
-  'in landscape': { width: 740, height: 360, fontSize: 16 },
-  'with text doubled': { width: 320, height: 640, fontSize: 32 },
+  'text doubled': { width: 320, height: 640, fontSize: '32px' },
+  landscape: { width: 740, height: 360, fontSize: '16px' },
+  '320 wide': { width: 320, height: 568, fontSize: '16px' },
 };
 
-for (const [shape, { fontSize, ...viewport }] of Object.entries(SHAPES)) {
-  test(`nothing clips and every target is 48 points ${shape}`, async ({
-    app,
-    page,
-  }, testInfo) => {
-    await page.setViewportSize(viewport);
-    await page.addStyleTag({ content: `html { font-size: ${fontSize}px }` });
-    await tour(app, async name => {
-      expect.soft(await page.evaluate(layoutFaults), name).toEqual([]);
-      if (process.env.SCREENSHOTS) {
-        await page.waitForTimeout(300);
-        await page.screenshot({ path: testInfo.outputPath(`${name}.png`) });
-      }
-    });
+test('nothing clips and every target is 48 points at 320 wide, in landscape and with text doubled', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SHAPES['320 wide']);
+  await tour(app, async name => {
+    for (const [shape, { fontSize, ...viewport }] of Object.entries(SHAPES)) {
+      await page.setViewportSize(viewport);
+      await page.evaluate(
+        size => (document.documentElement.style.fontSize = size),
+        fontSize,
+      );
+      await nextFrame(page);
+      expect
+        .soft(await page.evaluate(layoutFaults), `${name}, ${shape}`)
+        .toEqual([]);
+      await keepPicture(page, `${shape}/${name}`);
+    }
   });
-}
+});

@@ -1,4 +1,4 @@
-import { dragFingers } from '../../dev/touch';
+import { swipe } from '../../dev/touch';
 import { CHICKEN, mealOf } from '../kitchen';
 import { expect, test } from './app';
 
@@ -11,12 +11,9 @@ async function addChicken(app) {
 
 async function swipeLeft(app, name) {
   const { y } = await app.text(name).boundingBox();
-  await dragFingers(app.page, [
-    [
-      [300, y + 20],
-      [60, y + 20],
-    ],
-  ]);
+  await swipe(app.page, y + 20, 300, 60);
+  // Chromium swallows a tap that lands while a fling is dying down.
+  await app.page.waitForTimeout(1500);
 }
 
 test('check 1: a fresh install shows the empty state and both buttons', async ({

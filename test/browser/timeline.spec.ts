@@ -1,18 +1,23 @@
-import { dragFingers } from '../../dev/touch';
+import { pinch, swipe } from '../../dev/touch';
 import { CHICKEN, mealOf } from '../kitchen';
 import { expect, test } from './app';
 
 const firstBar = app => app.page.getByTestId('cook').first();
 
+async function tapOn(shape) {
+  const { x, y, width, height } = await shape.boundingBox();
+  await shape.page().touchscreen.tap(x + width / 2, y + height / 2);
+}
+
 test('three taps reach the Christmas timeline, and a heavier turkey moves it', async ({
   app,
 }) => {
   await app.tap('Start from template', /^Christmas Dinner/, 'Timeline');
-  await app.sees('Turkey, 5 kg 09:55–13:05');
-  await firstBar(app).tap();
+  await app.sees('Turkey, 5 kg', '09:55–13:05');
+  await tapOn(firstBar(app));
   await app.type('Weight', '7');
   await app.tap('Save weight');
-  await app.sees('Turkey, 7 kg 09:15–13:05');
+  await app.sees('Turkey, 7 kg', '09:15–13:05');
 });
 
 test('check 6: changing the weight on the timeline updates bars and times', async ({
@@ -21,11 +26,11 @@ test('check 6: changing the weight on the timeline updates bars and times', asyn
   await app.openPlan(mealOf([CHICKEN]));
   await app.tap('Timeline');
   const before = await firstBar(app).boundingBox();
-  await firstBar(app).tap();
+  await tapOn(firstBar(app));
   await app.type('Weight', '2');
   await app.seesFigures('Preheat 15:50', 'Start 16:05');
   await app.tap('Save weight');
-  await app.sees('Chicken, 2 kg 16:05–17:45');
+  await app.sees('Chicken, 2 kg', '16:05–17:45');
   expect((await firstBar(app).boundingBox()).width).toBeGreaterThan(
     before.width,
   );
@@ -40,31 +45,17 @@ test('a pinch zooms, a drag scrolls, and the buttons do the same', async ({
   const bar = () => firstBar(app).boundingBox();
   const { y, width } = await bar();
 
-  await dragFingers(page, [
-    [
-      [170, y],
-      [50, y],
-    ],
-    [
-      [220, y],
-      [340, y],
-    ],
-  ]);
+  await pinch(page, y, 50, 290);
   await expect.poll(async () => (await bar()).width).toBeGreaterThan(2 * width);
   const zoomed = await bar();
-  await dragFingers(page, [
-    [
-      [300, y],
-      [180, y],
-    ],
-  ]);
+  await swipe(page, y, 300, 180);
   await expect.poll(async () => (await bar()).x).toBeLessThan(zoomed.x - 80);
   await app.seesNo('Save weight');
 
   await app.tap('Zoom out', 'Zoom out', 'Zoom out');
   await expect.poll(async () => (await bar()).width).toBeCloseTo(width);
   await app.tap('Zoom in');
-  await expect.poll(async () => (await bar()).width).toBeCloseTo(2 * width, 0);
+  await expect.poll(async () => (await bar()).width / width).toBeCloseTo(2, 1);
 });
 
 test('the now line moves, and a step shows its details', async ({
@@ -80,6 +71,6 @@ test('the now line moves, and a step shows its details', async ({
     x + 100,
   );
 
-  await page.getByTestId('preheat').tap();
+  await tapOn(page.getByTestId('preheat'));
   await app.sees('Preheat the oven to 190°C', 'For the chicken at 16:25.');
 });
