@@ -68,9 +68,12 @@ function bytecodeMegabytes(bundle: string) {
 // One at a time: the platforms share NativeWind's cache.
 for (const platform of ['ios', 'android']) {
   const bundle = makeBundle(platform);
-  const faults = [...toolingIn(bundle).map(file => `holds ${file}`), ...fontsMissingFrom(bundle).map(font => `never uses ${font}`)];
-for (const fault of faults) {
-console.error(`✗ The ${platform} bundle ${fault}`);
+  const faults = [
+    ...toolingIn(bundle).map(file => `holds ${file}`),
+    ...fontsMissingFrom(bundle).map(font => `never uses ${font}`),
+  ];
+  for (const fault of faults) {
+    console.error(`✗ The ${platform} bundle ${fault}`);
     process.exitCode = 1;
   }
   const megabytes = bytecodeMegabytes(bundle);

@@ -8,7 +8,7 @@ const database = createAsyncStorage('trimmings');
 
 export const storage: KeyValueStorage = {
   async readAll() {
-const keys = await database.getAllKeys();
+    const keys = await database.getAllKeys();
     const values = {};
     for (let from = 0; from < keys.length; from += KEYS_PER_READ) {
       const batch = keys.slice(from, from + KEYS_PER_READ);

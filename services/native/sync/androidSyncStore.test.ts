@@ -155,5 +155,7 @@ test("a deleted plan's contents leave the backup", async () => {
   await store.push([record('plan:a', 1, { planId: 'a' })]);
   await store.push([deletion]);
 
-  expect(await recordsOn(phone.setUpNewPhone(phone.autoBackup()))).toEqual([deletion]);
+  expect(await recordsOn(phone.setUpNewPhone(phone.autoBackup()))).toEqual([
+    deletion,
+  ]);
 });

@@ -37,7 +37,9 @@ export function withRecords(log: RecordLog, records: SyncRecord[]): RecordLog {
   }
   const newest = [...byKey.values()];
   const stands = standsAmong(newest.map(entry => entry.record));
-  return changed ? { revision, entries: newest.filter(entry => stands(entry.record)) } : log;
+  return changed
+    ? { revision, entries: newest.filter(entry => stands(entry.record)) }
+    : log;
 }
 
 export const recordsAfter = (log: RecordLog, revision: number) =>
