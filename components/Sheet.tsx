@@ -17,6 +17,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useTurnToShow } from './useTurnToShow';
 
 const AT_BOTTOM: ViewStyle = { flex: 1, justifyContent: 'flex-end' };
 const RISE = { distance: 32, duration: 160 };
@@ -39,6 +40,7 @@ export default function Sheet({
   children,
 }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const isShown = useTurnToShow();
   const drop = useSharedValue(RISE.distance);
   useEffect(() => drop.set(withTiming(0, { duration: RISE.duration })), [drop]);
   const rising = useAnimatedStyle(() => ({
@@ -48,6 +50,7 @@ export default function Sheet({
 
   return (
     <Modal
+      visible={isShown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

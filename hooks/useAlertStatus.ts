@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { askForAlerts } from '../store/actions/alertActions';
 import { changeDevice } from '../store/actions/changeLedger';
 import { selectDevice } from '../store/selectors';
 import { useServices } from './useServices';
@@ -11,11 +12,15 @@ export function useAlertStatus() {
     isDenied: useAppSelector(
       state => state.status.alertPermission === 'denied',
     ),
+    isUnasked: useAppSelector(
+      state => state.status.alertPermission === 'unasked',
+    ),
     isInexact: useAppSelector(state => !state.status.exactAlarms),
     hasFailed: useAppSelector(state => state.status.alertsFailed),
     needsWatchNote: useAppSelector(
       state => Platform.OS === 'ios' && !selectDevice(state).sawWatchNote,
     ),
+    ask: () => dispatch(askForAlerts()),
     openSettings: () => notifier.openSettings(),
     openAlarmSettings: () => notifier.openAlarmSettings(),
     dismissWatchNote: () => dispatch(changeDevice({ sawWatchNote: true })),

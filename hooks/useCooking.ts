@@ -1,6 +1,7 @@
 import { catchUp } from '../core/cooking/lateness';
 import { startOver } from '../core/cooking/status';
 import { reopen, SNOOZE_MIN, type DoneWhen } from '../core/cooking/stepActions';
+import { listOf, theDish } from '../core/format/words';
 import type { ScheduledStep } from '../core/schedule/types';
 import {
   completeSteps,
@@ -30,7 +31,20 @@ export function useCooking() {
 
     done: (steps: ScheduledStep[], when: DoneWhen) =>
       dispatch(completeSteps(idsOf(steps), when)),
-    skip: (steps: ScheduledStep[]) => dispatch(skipSteps(idsOf(steps))),
+    skip(steps: ScheduledStep[]) {
+      dispatch(skipSteps(idsOf(steps)));
+      const leftOut = steps.flatMap(({ kind, timed }) =>
+        kind === 'start_cook' && timed ? theDish(timed.dish) : [],
+      );
+      if (leftOut.length > 0) {
+        dispatch(
+          noticeChanged({
+            text: `No more calls for ${listOf(leftOut)}.`,
+            offersUndo: true,
+          }),
+        );
+      }
+    },
     snooze(steps: ScheduledStep[]) {
       dispatch(snoozeSteps(idsOf(steps)));
       dispatch(

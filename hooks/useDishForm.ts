@@ -64,7 +64,7 @@ export function useDishForm(original: Dish) {
     typeWeight: (weight: TypedWeight) => setForm({ ...form, weight }),
     chooseCategory: (category: Category) =>
       setForm(chooseCategory(form, category, meal, kitchen())),
-    chooseMeat: (meatType: MeatType) =>
+    chooseMeat: (meatType: MeatType | null) =>
       setForm(chooseMeat(form, meatType, meal, kitchen())),
     chooseAppliance: (appliance: Appliance) =>
       setForm(chooseAppliance(form, appliance, kitchen())),

@@ -21,7 +21,7 @@ export interface Proposal {
   /** The schedule that it was worked out from. */
   basis: Schedule;
   /** Null if some dish fits no oven. */
-  sorted: (SortedMeal & { schedule: Schedule }) | null;
+  sorted: SortedMeal | null;
   remedy: Remedy | null | 'looking';
 }
 
@@ -42,11 +42,7 @@ export function useOvenProposal(airFried: Dish | null): Proposal | null {
     function* propose() {
       setProposal(null);
       yield;
-      const found = sortOven(meal, overrides, cookingAt);
-      const sorted = found && {
-        ...found,
-        schedule: buildSchedule(found.meal, overrides),
-      };
+      const sorted = sortOven(meal, overrides, cookingAt);
       if (
         sorted &&
         (sorted.verdict !== 'works' ||

@@ -2,7 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import type { Services } from '../services/services';
 import { answerAlert } from './actions/answerAlert';
 import { startAlerts } from './listeners/alerts';
-import { keepScreenAwake, recordShortfalls } from './listeners/cookGuards';
+import { keepScreenAwake } from './listeners/keepAwake';
 import { load } from './listeners/loading';
 import { expireNotices } from './listeners/notices';
 import { startSaving } from './listeners/saving';
@@ -16,7 +16,6 @@ async function start(context: StoreContext) {
   const save = startSaving(context, await load(context));
   const rebuildAlerts = startAlerts(context);
   keepScreenAwake(context);
-  recordShortfalls(context);
   startVoice(context);
   expireNotices(context);
   startSyncing(context);

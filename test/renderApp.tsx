@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import App from '../App';
+import { HANDOVER_MS } from '../components/useTurnToShow';
 import { Phone, settled } from './phone';
 
 const TypedPicker = ({ value, onChange }) => (
@@ -49,6 +50,9 @@ export async function tap(...names) {
       (labelled.length > 0 ? labelled : screen.getAllByText(name)).at(-1),
     );
     await act(settled);
+    if (screen.UNSAFE_queryByProps({ visible: false, transparent: true })) {
+      await act(() => new Promise(resolve => setTimeout(resolve, HANDOVER_MS)));
+    }
   }
 }
 

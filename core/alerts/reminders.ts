@@ -19,7 +19,11 @@ function whileAwake(at: number, now: number) {
 }
 
 /** A plan's reminders to thaw its meat and to start cooking. */
-export function reminders(words: Wording, now: number): Alert[] {
+export function reminders(
+  words: Wording,
+  isCooking: boolean,
+  now: number,
+): Alert[] {
   const { schedule, display } = words;
   const { plan } = schedule.meal;
 
@@ -31,7 +35,7 @@ export function reminders(words: Wording, now: number): Alert[] {
   }));
   const start = schedule.steps
     .slice(0, 1)
-    .filter(step => step.state === 'pending')
+    .filter(step => step.state === 'pending' && !isCooking)
     .map(step => ({
       id: alertId(plan.id, 'start'),
       at: step.at - START_NOTICE_MIN * MINUTE,

@@ -47,8 +47,13 @@ function stepAlerts(
   });
 }
 
-const allReminders = ({ reminding, display }: AlertSources, now: number) =>
-  reminding.flatMap(schedule => reminders(wordingFor(schedule, display), now));
+const allReminders = (
+  { cooking, reminding, display }: AlertSources,
+  now: number,
+) =>
+  reminding.flatMap(schedule =>
+    reminders(wordingFor(schedule, display), schedule === cooking, now),
+  );
 
 /** Every alert that should be scheduled at this moment. */
 export function wantedAlerts(sources: AlertSources, now: number): Alert[] {

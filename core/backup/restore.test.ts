@@ -4,7 +4,8 @@ import { startOver } from '../cooking/status';
 import { emptyLedger, mealsOf } from '../ledger/ledger';
 import { writeMeal } from '../ledger/write';
 import { changeDish } from '../plans/editDishes';
-import { unsentRecords } from '../sync/queue';
+import { switchSync, unsentRecords } from '../sync/queue';
+import { describeLosses } from './describeLosses';
 import { merge, replaceAll } from './restore';
 
 const BASE = writeMeal(
@@ -79,4 +80,11 @@ test('a restored plan that was being cooked starts no cook', async () => {
     phone.meals,
     null,
   ]);
+});
+
+test('Replace all says which plans it would delete, and where', () => {
+  expect(describeLosses(BASE, backupOf(mealsOf(BASE)))).toBe('');
+  expect(describeLosses(switchSync(BASE, true), backupOf([]))).toContain(
+    'It deletes Sunday dinner, on your other devices too.',
+  );
 });

@@ -19,22 +19,25 @@ import {
   leftOutOf,
   restorationOf,
 } from '../ledger/write';
-import type { Meal } from '../records/meal';
+import { isUpdatedAfter, type Dated, type Meal } from '../records/meal';
 import { Refusal } from '../refusal';
 import type { Backup } from './backupFile';
+
+export function plansNotIn(backup: Backup, ledger: Ledger) {
+  const keptIds = new Set(backup.meals.map(meal => meal.plan.id));
+  return mealsOf(ledger)
+    .map(meal => meal.plan)
+    .filter(plan => !keptIds.has(plan.id));
+}
 
 export function replaceAll(
   ledger: Ledger,
   backup: Backup,
   now: number,
 ): Ledger {
-  const keptIds = new Set(backup.meals.map(meal => meal.plan.id));
-  const removedIds = mealsOf(ledger)
-    .map(meal => meal.plan.id)
-    .filter(id => !keptIds.has(id));
   const preferences = preferenceContents(backup);
   const changes = [
-    ...removedIds.map(deletionOf),
+    ...plansNotIn(backup, ledger).map(plan => deletionOf(plan.id)),
     ...backup.meals.flatMap(restorationOf),
     ...allOf(preferences),
     ...leftOutOf(ledger, preferences),
@@ -42,19 +45,12 @@ export function replaceAll(
   return withDevice(commit(ledger, changes, now), { cook: null });
 }
 
-interface Dated {
-  updatedAt: string;
-}
-
-const isLater = (a: Dated, b: Dated) =>
-  Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
-
 /** Only live records are compared, so what was deleted here comes back. */
 function newerRecords(ledger: Ledger, contents: Contents) {
   const folder = folderOf(ledger, contents.planId);
   return allOf(contents).filter(({ key, value }) => {
     const held = folder[key]?.value as Dated | null | undefined;
-    return !held || isLater(value, held);
+    return !held || isUpdatedAfter(value, held);
   });
 }
 
@@ -65,7 +61,7 @@ function mergedChanges(ledger: Ledger, theirs: Meal) {
   }
   // Steps that were ticked before the plan was started over belong to another cook.
   const isOldProgress = (key: string) =>
-    kindOf(key) === 'step' && isLater(ours.plan, theirs.plan);
+    kindOf(key) === 'step' && isUpdatedAfter(ours.plan, theirs.plan);
   return newerRecords(ledger, mealContents(theirs)).filter(
     ({ key }) => !isOldProgress(key),
   );

@@ -55,6 +55,7 @@ export function overduePrompt(
   const overdue = schedule.steps.filter(
     step =>
       step.state === 'pending' &&
+      !step.optional &&
       minutesBetween(step.at, now) >= OVERDUE_MIN &&
       !askedStepIds.includes(step.id),
   );

@@ -5,10 +5,6 @@ import type { Wording } from '../schedule/wording';
 import { minutesBetween } from '../time';
 import { isReadyCheck, type Call } from './agenda';
 
-/** Serving ends the cook, and a ready check goes only when its dish comes out. */
-export const canSkip = (step: ScheduledStep) =>
-  step.kind !== 'serve' && !isReadyCheck(step);
-
 export const doneLabel = (steps: ScheduledStep[]) =>
   steps.every(isReadyCheck) ? "It's out" : 'Done';
 

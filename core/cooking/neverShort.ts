@@ -3,6 +3,7 @@ import { formatMinutes } from '../format/clock';
 import { agree, theDish } from '../format/words';
 import { ovenTrouble } from '../oven/problems';
 import { changeDish } from '../plans/editDishes';
+import type { Kitchen } from '../plans/kitchen';
 import type { CookingRule } from '../records/cookingRule';
 import type { Meal } from '../records/meal';
 import { buildSchedule } from '../schedule/buildSchedule';
@@ -10,6 +11,7 @@ import type { Schedule } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
 import { minutesBetween, roundUpTo, STEP_MIN } from '../time';
 import { runLate } from './lateness';
+import { startOutOfReach } from './startsInReach';
 
 /** How short a dish would be if dinner stayed where the plan has it. */
 function shortfallOf({ dishes, shortfall }: Schedule, index: number) {
@@ -57,18 +59,27 @@ function giveUpWait(
  * Every change passes through here. A dish that would now come out short gives
  * up its wait, and whatever is still short makes dinner later.
  */
-export function keepNeverShort(meal: Meal, overrides: CookingRule[]) {
-  if (meal.steps.length === 0) {
+export function keepNeverShort(
+  meal: Meal,
+  before: Schedule | null,
+  { overrides, now }: Pick<Kitchen, 'overrides' | 'now'>,
+) {
+  if (meal.plan.status !== 'cooking') {
     return { meal, shortfall: null };
   }
-  const { shortfall, meal: eased } = meal.dishes.reduce(
+  const eased = meal.dishes.reduce(
     (schedule, _, index) => giveUpWait(schedule, index, overrides),
     buildSchedule(meal, overrides),
   );
-  return {
-    meal: shortfall ? runLate(eased, shortfall.minutes) : eased,
-    shortfall,
-  };
+  const shortfalls = [
+    eased.shortfall,
+    before && startOutOfReach(before, eased, now),
+  ].filter(each => each !== null);
+  const minutes = shortfalls.reduce((sum, each) => sum + each.minutes, 0);
+  const dish = shortfalls.at(-1)?.dish;
+  return dish
+    ? { meal: runLate(eased.meal, minutes), shortfall: { dish, minutes } }
+    : { meal: eased.meal, shortfall: null };
 }
 
 export const describeShortfall = (

@@ -12,6 +12,11 @@ export const withStatus = (meal: Meal, status: Plan['status']): Meal => ({
 
 export const startOver = (meal: Meal): Meal => ({
   ...withStatus(catchUp(meal), 'draft'),
+  dishes: meal.dishes.map(dish => ({
+    ...dish,
+    extraMin: Math.max(0, dish.extraMin - dish.neededLongerMin),
+    neededLongerMin: 0,
+  })),
   steps: [],
 });
 

@@ -1,13 +1,12 @@
 import { upsert } from '../collections';
-import { changeDish } from '../plans/editDishes';
 import { isMeat } from '../records/dish';
-import { LIMITS } from '../records/limits';
 import type { Meal } from '../records/meal';
 import type { Step } from '../records/step';
 import { pendingRecord } from '../schedule/progress';
 import type { Schedule, ScheduledStep } from '../schedule/types';
 import { MINUTE, minutesBetween, startOfMinute, toIso } from '../time';
-import { runLate } from './lateness';
+import { isReadyCheck } from './agenda';
+import { doneBefore, endedBy, skippedWith } from './followThrough';
 import { withStatus } from './status';
 
 export const SNOOZE_MIN = 5;
@@ -32,7 +31,7 @@ export function minutesOff({ at, timed }: ScheduledStep, now: number) {
   return Math.abs(offMin) <= leewayMin ? 0 : offMin;
 }
 
-export const skip = (meal: Meal, steps: ScheduledStep[]) =>
+const markSkipped = (meal: Meal, steps: ScheduledStep[]) =>
   steps.reduce(
     (soFar, step) => record(soFar, step, { state: 'skipped' }),
     meal,
@@ -49,31 +48,27 @@ function complete(meal: Meal, step: ScheduledStep, doneAt: number) {
   });
 }
 
-/** Closes the other steps that this one leaves with nothing to ask for. */
-function followThrough(
-  meal: Meal,
-  { kind, timed }: ScheduledStep,
-  stillOpen: ScheduledStep[],
-) {
-  if (kind === 'serve') {
-    return withStatus(meal, 'finished');
-  }
-  if (kind === 'start_cook') {
-    const preheat = stillOpen.find(
-      step =>
-        step.ovenChange?.neededBy === timed && step.tempC === timed?.tempC,
-    );
-    return preheat ? complete(meal, preheat, preheat.at) : meal;
-  }
-  if (kind === 'remove_rest' && timed) {
-    return skip(
-      meal,
-      stillOpen.filter(
-        step => step.timed === timed && step.at < timed.planned.to,
-      ),
-    );
-  }
-  return meal;
+const othersOpen = (schedule: Schedule, steps: ScheduledStep[]) =>
+  schedule.steps.filter(
+    ({ id, state }) =>
+      state === 'pending' && !steps.some(step => step.id === id),
+  );
+
+/** Only Done will do where skipping would leave meat untimed, a dish short or the cook unfinished. */
+export const canSkip = (step: ScheduledStep) =>
+  !(
+    step.kind === 'serve' ||
+    isReadyCheck(step) ||
+    step.ovenChange?.isTurnUp ||
+    (step.kind === 'start_cook' && step.timed && isMeat(step.timed.dish))
+  );
+
+export function skip(schedule: Schedule, steps: ScheduledStep[]) {
+  const skipped = steps.filter(canSkip);
+  return markSkipped(schedule.meal, [
+    ...skipped,
+    ...skippedWith(skipped, othersOpen(schedule, steps)),
+  ]);
 }
 
 export function markDone(
@@ -82,22 +77,22 @@ export function markDone(
   now: number,
   when: DoneWhen,
 ): Meal {
-  const doneIds = new Set(steps.map(step => step.id));
-  const stillOpen = schedule.steps.filter(
-    step => step.state === 'pending' && !doneIds.has(step.id),
+  const others = othersOpen(schedule, steps);
+  const tidied = doneBefore(steps, others, now).reduce(
+    (meal, step) => complete(meal, step, Math.min(step.at, startOfMinute(now))),
+    markSkipped(schedule.meal, endedBy(steps, others)),
   );
-  return steps.reduce((meal, step) => {
+  const done = steps.reduce((meal, step) => {
     const offMin = minutesOff(step, now);
     const isOnTime = offMin === 0 || (offMin > 0 && when === 'on_time');
-    return followThrough(
-      complete(meal, step, isOnTime ? step.at : startOfMinute(now)),
-      step,
-      stillOpen,
-    );
-  }, schedule.meal);
+    return complete(meal, step, isOnTime ? step.at : startOfMinute(now));
+  }, tidied);
+  return steps.some(step => step.kind === 'serve')
+    ? withStatus(done, 'finished')
+    : done;
 }
 
-const callAgainAt = (meal: Meal, step: ScheduledStep, at: number) =>
+export const callAgainAt = (meal: Meal, step: ScheduledStep, at: number) =>
   record(meal, step, { snoozedUntil: toIso(at) });
 
 /** A step that isn't due yet is still called at its time, and then again. */
@@ -112,13 +107,13 @@ export const snooze = (meal: Meal, steps: ScheduledStep[], now: number) =>
     meal,
   );
 
-/** Makes a done or skipped step pending again. A dish that wasn't out after all gets its steps back. */
+/** Makes a done or skipped step pending again. A dish that wasn't out, or left out, after all gets its steps back. */
 export function reopen(
   meal: Meal,
   { id, kind, timed, at }: ScheduledStep,
 ): Meal {
   const wasSkippedByIt = (step: Step) =>
-    kind === 'remove_rest' &&
+    (kind === 'remove_rest' || kind === 'start_cook') &&
     step.dishId === timed?.dish.id &&
     step.state === 'skipped' &&
     Date.parse(step.at) >= at;
@@ -126,30 +121,4 @@ export function reopen(
     ...meal,
     steps: meal.steps.filter(step => step.id !== id && !wasSkippedByIt(step)),
   };
-}
-
-/** Gives a dish `moreMin` longer, counted from now if it has already had its time. */
-export function needsLonger(
-  meal: Meal,
-  removal: ScheduledStep,
-  moreMin: number,
-  now: number,
-): Meal {
-  if (!removal.timed) {
-    return meal;
-  }
-  const { dish, stage, readyAt, endAt } = removal.timed;
-  const nextLookAt = Math.max(readyAt, startOfMinute(now)) + moreMin * MINUTE;
-  const extraMin =
-    dish.extraMin + Math.ceil(minutesBetween(readyAt, nextLookAt));
-  const longer = changeDish(meal, dish.id, {
-    extraMin: Math.min(extraMin, LIMITS.extraMin.max),
-  });
-  if (stage === 'in' && extraMin <= LIMITS.extraMin.max) {
-    return longer;
-  }
-  // With no recorded start to count from, or past the most that a dish can
-  // hold, lateness and a snooze do the same job.
-  const lateMin = Math.max(0, Math.ceil(minutesBetween(endAt, nextLookAt)));
-  return callAgainAt(runLate(longer, lateMin), removal, nextLookAt);
 }

@@ -5,7 +5,7 @@ import {
   type RuleOverride,
 } from '../records/cookingRule';
 import { dishSchema } from '../records/dish';
-import type { Meal } from '../records/meal';
+import type { Dated, Meal } from '../records/meal';
 import { planSchema } from '../records/plan';
 import { settingsSchema, type Settings } from '../records/settings';
 import { shoppingItemSchema } from '../records/shoppingItem';
@@ -56,10 +56,10 @@ export interface Preferences {
 /** Everything that one folder should hold, by record key. */
 export interface Contents {
   planId: string | null;
-  values: Map<string, { updatedAt: string }>;
+  values: Map<string, Dated>;
 }
 
-type Keyed = [string, { updatedAt: string }];
+type Keyed = [string, Dated];
 
 const keyed = (kind: Kind, records: { id: string; updatedAt: string }[]) =>
   records.map((record): Keyed => [recordKey(kind, record.id), record]);

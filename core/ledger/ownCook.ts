@@ -1,18 +1,24 @@
-import type { Meal } from '../records/meal';
+import { upsert } from '../collections';
+import type { Dish } from '../records/dish';
+import { isUpdatedAfter, type Meal } from '../records/meal';
 import { mealOf, withDevice, type Ledger } from './ledger';
 import { commit, restorationOf, writeMeal } from './write';
 
 function withOwnProgress(theirs: Meal, ours: Meal): Meal {
-  const { status, lateOffsetMin } = ours.plan;
-  const begunButDeleted = ours.dishes.filter(
-    ({ id }) =>
-      ours.steps.some(step => step.dishId === id) &&
-      !theirs.dishes.some(dish => dish.id === id),
-  );
+  // Lateness counts from the serving time, so the two can't come from different devices.
+  const { status, lateOffsetMin, servingAt, turnUp } = ours.plan;
+  const isBegun = ({ id }: Dish) => ours.steps.some(step => step.dishId === id);
+  // Not so if it was deleted there, or an old backup took it back to an earlier weight.
+  const wasEditedThere = (dish: Dish) =>
+    theirs.dishes.some(
+      other => other.id === dish.id && isUpdatedAfter(other, dish),
+    );
   return {
     ...theirs,
-    plan: { ...theirs.plan, status, lateOffsetMin },
-    dishes: [...theirs.dishes, ...begunButDeleted],
+    plan: { ...theirs.plan, status, lateOffsetMin, servingAt, turnUp },
+    dishes: ours.dishes
+      .filter(dish => isBegun(dish) && !wasEditedThere(dish))
+      .reduce(upsert, theirs.dishes),
     steps: ours.steps,
   };
 }

@@ -1,3 +1,4 @@
+import { byTime } from '../collections';
 import { formatMinutes } from '../format/clock';
 import { formatShelves } from '../format/labels';
 import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
@@ -7,9 +8,8 @@ import type { Schedule, TimedDish } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
 import { minutesBetween } from '../time';
 import { ovenNeeds } from './needs';
+import { meatsOutTooLong } from './outTooLong';
 import { keepsMin, waitingTooLong, type Remedy } from './remedy';
-import { isOutTooLong } from './sortOven';
-import { byTime } from '../collections';
 
 /** "Roast potatoes go in 5 min earlier, at 190°C" */
 function describeChange(before: TimedDish, after: TimedDish, words: Wording) {
@@ -91,8 +91,8 @@ export const describeLongWaits = (schedule: Schedule) =>
     )} for ${formatMinutes(keepsMin(timed))}.`;
   });
 
-export function describeTooSmall({ meal }: Schedule) {
-  const meats = meal.dishes.filter(isOutTooLong).map(theDish);
+export function describeTooSmall(schedule: Schedule) {
+  const meats = meatsOutTooLong(schedule).map(theDish);
   return meats.length > 0
     ? `${capitalise(
         listOf(meats),

@@ -34,7 +34,7 @@ const FEAST = [
   'roastCarrots',
 ];
 
-const sortedSchedule = meal => buildSchedule(sortOven(meal, [], null).meal, []);
+const sortedSchedule = meal => sortOven(meal, [], null).schedule;
 
 function remedyFor(meal) {
   const search = findRemedy(buildSchedule(meal, []), [], null);

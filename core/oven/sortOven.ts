@@ -10,17 +10,13 @@ import { doneAt, progressOf } from '../schedule/progress';
 import type { Schedule, TimedDish } from '../schedule/types';
 import { minutesBetween, startOfMinute } from '../time';
 import { ovenNeeds } from './needs';
+import { meatsOutTooLong } from './outTooLong';
 import { planOvens } from './planner/planOvens';
 import type { OvenDish } from './planner/types';
 
-/** Cooked meat isn't safe to leave out for longer. */
-const MEAT_OUT_LIMIT_MIN = 120;
-
-export const isOutTooLong = (dish: Dish) =>
-  isMeat(dish) && dish.restMin + dish.waitMin > MEAT_OUT_LIMIT_MIN;
-
 export interface SortedMeal {
   meal: Meal;
+  schedule: Schedule;
   /** `unsafe` leaves meat out too long; `too_long` has a wait that no plan can hold. */
   verdict: 'works' | 'unsafe' | 'too_long';
   cost: number;
@@ -54,11 +50,11 @@ const inOven = (meal: Meal, dish: Dish, oven: number): Dish => ({
     ovenTypeOf(meal, oven) ?? ovenTypeOf(meal, 1 - oven) ?? dish.appliance,
 });
 
-function verdictOn(dishes: Dish[]) {
-  if (dishes.some(dish => dish.waitMin > LIMITS.waitMin.max)) {
+function verdictOn(schedule: Schedule) {
+  if (schedule.meal.dishes.some(dish => dish.waitMin > LIMITS.waitMin.max)) {
     return 'too_long';
   }
-  return dishes.some(isOutTooLong) ? 'unsafe' : 'works';
+  return meatsOutTooLong(schedule).length > 0 ? 'unsafe' : 'works';
 }
 
 /**
@@ -108,13 +104,16 @@ export function sortOven(
   }
   const lateOffsetMin =
     meal.plan.lateOffsetMin + (shortfall?.minutes ?? 0) + ovenPlan.delayMin;
+  const sorted = {
+    ...meal,
+    plan: { ...meal.plan, turnUp: ovenPlan.turnUp, lateOffsetMin },
+    dishes: meal.dishes.map(dish => placed.get(dish.id) ?? dish),
+  };
+  const schedule = buildSchedule(sorted, overrides);
   return {
-    meal: {
-      ...meal,
-      plan: { ...meal.plan, turnUp: ovenPlan.turnUp, lateOffsetMin },
-      dishes: meal.dishes.map(dish => placed.get(dish.id) ?? dish),
-    },
-    verdict: verdictOn([...placed.values()]),
+    meal: sorted,
+    schedule,
+    verdict: verdictOn(schedule),
     cost: ovenPlan.cost,
   };
 }

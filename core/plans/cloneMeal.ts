@@ -1,4 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { startOver } from '../cooking/status';
 import { LIMITS } from '../records/limits';
 import type { Meal } from '../records/meal';
 import { dishLineKey, lineItemId } from '../shopping/lineKeys';
@@ -20,10 +21,8 @@ function copyName(name: string) {
 }
 
 /** A fresh draft of the same meal: no lateness, progress or ticks. */
-export function cloneMeal(
-  { plan, dishes, shoppingItems }: Meal,
-  { now, newId }: Kitchen,
-): Meal {
+export function cloneMeal(meal: Meal, { now, newId }: Kitchen): Meal {
+  const { plan, dishes, steps, shoppingItems } = startOver(meal);
   const planId = newId();
   const servedAt = Date.parse(plan.servingAt);
   const newLineKeys = new Map<string, string>();
@@ -37,8 +36,7 @@ export function cloneMeal(
         servedAt > now
           ? plan.servingAt
           : toIso(nextOccasion(plan.occasion, servedAt, now)),
-      status: 'draft',
-      lateOffsetMin: 0,
+
       createdAt: toIso(now),
     },
     dishes: dishes.map(dish => {
@@ -46,7 +44,7 @@ export function cloneMeal(
       newLineKeys.set(dishLineKey(dish), dishLineKey(copy));
       return copy;
     }),
-    steps: [],
+    steps,
     shoppingItems: shoppingItems.map(item => {
       const ingredient =
         item.ingredient &&

@@ -33,13 +33,25 @@ export type TempField = 'convTempC' | 'minTempC' | 'maxTempC';
 export const chooseTemp = (form: DishForm, field: TempField, tempC: number) =>
   choose(form, { [field]: tempC, sharedTempC: null });
 
+const NOT_A_JOINT = {
+  meatType: null,
+  doneness: null,
+  weightKg: null,
+  frozen: false,
+  sharedTempC: null,
+};
+
+/** Null is a meat with no rule, such as sausages, which is timed by hand. */
 export function chooseMeat(
   form: DishForm,
-  meatType: MeatType,
+  meatType: MeatType | null,
   meal: Meal,
   { overrides }: Kitchen,
 ) {
   const { dish } = form;
+  if (meatType === null) {
+    return choose(form, { category: 'meat', ...NOT_A_JOINT });
+  }
   const doneness = hasDoneness(meatType) ? dish.doneness ?? 'medium' : null;
   const renamed = (text: string) =>
     dish.meatType
@@ -59,6 +71,7 @@ export function chooseMeat(
     weightKg:
       dish.weightKg ?? weightFor(meatType, meal.plan.guests, dish.appliance),
     restMin: ruleFor({ meatType, doneness }, overrides).restMin,
+    extraMin: 0,
     manualCookMin: null,
     convTempC: null,
     sharedTempC: null,
@@ -82,16 +95,17 @@ export function chooseCategory(
     const named = MEAT_TYPES.find(meatType =>
       form.dish.name.toLowerCase().includes(meatType),
     );
-    return chooseMeat(form, named ?? 'chicken', meal, kitchen);
+    return chooseMeat(
+      form,
+      named ?? (form.dish.name ? null : 'chicken'),
+      meal,
+      kitchen,
+    );
   }
   return choose(form, {
     category,
-    meatType: null,
-    doneness: null,
-    weightKg: null,
+    ...NOT_A_JOINT,
     restMin: 0,
-    frozen: false,
-    sharedTempC: null,
   });
 }
 

@@ -91,3 +91,18 @@ test('a dish that becomes meat takes the meat in its name', () => {
     dish: { name: 'Leg of lamb', meatType: 'lamb', weightKg: 1.5 },
   });
 });
+
+test("a big turkey's extra minutes don't pass to the next meat", () => {
+  const turkey = formOf({ ...CHICKEN, meatType: 'turkey', extraMin: 20 });
+  expect(chooseMeat(turkey, 'beef', mealOf([]), KITCHEN).dish.extraMin).toBe(0);
+});
+
+test('a meat with no rule keeps its typed time', () => {
+  const typed = {
+    ...formOf({ name: 'Sausages' }),
+    minutes: { manualCookMin: '25' },
+  };
+  expect(
+    read(chooseCategory(typed, 'meat', mealOf([]), KITCHEN)).dish,
+  ).toMatchObject({ category: 'meat', meatType: null, manualCookMin: 25 });
+});

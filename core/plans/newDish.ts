@@ -34,6 +34,7 @@ export function blankDish(meal: Meal, kitchen: Kitchen): Dish {
     appliance: usualAppliance(meal, kitchen),
     convTempC: null,
     extraMin: 0,
+    neededLongerMin: 0,
     foilOffBeforeEndMin: null,
     basteEveryMin: null,
     restMin: 0,

@@ -3,12 +3,14 @@ import type { Template } from '../data/templates';
 import { sortOven } from '../oven/sortOven';
 import { isOven } from '../records/dish';
 import { UNSTAMPED, type Meal } from '../records/meal';
+import { buildSchedule } from '../schedule/buildSchedule';
+import { earliestServingAt, startsInThePast } from '../schedule/startTimes';
 import { HOUR, toIso } from '../time';
 import { saveDish } from './editDishes';
 import type { Kitchen } from './kitchen';
 import { libraryDish } from './newDish';
 import { nextOccasion } from './occasions';
-import type { PlanDetails } from './planDetails';
+import { setServingTime, type PlanDetails } from './planDetails';
 
 const USUAL = { servingHour: 18, guests: 4, notice: 2 * HOUR };
 
@@ -70,5 +72,12 @@ export function templateMeal(template: Template, kitchen: Kitchen): Meal {
     ),
   );
   const sorted = sortOven(meal, overrides, null);
-  return sorted?.verdict === 'works' ? sorted.meal : meal;
+  const schedule =
+    sorted?.verdict === 'works'
+      ? sorted.schedule
+      : buildSchedule(meal, overrides);
+  // Chosen on the day, it may be too late for its usual hour.
+  return startsInThePast(schedule, now)
+    ? setServingTime(schedule.meal, earliestServingAt(schedule, now))
+    : schedule.meal;
 }

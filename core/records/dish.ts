@@ -58,6 +58,8 @@ const dishFields = z.object({
   /** Null is the meat's rule, or 200 for other dishes. */
   convTempC: field.orNull(field.tempC),
   extraMin: field.minutes(LIMITS.extraMin).default(0),
+  /** The part of `extraMin` that was added during this cook, and ends with it. */
+  neededLongerMin: z.int().min(0).default(0),
   foilOffBeforeEndMin: field.orNull(field.minutes(LIMITS.manualCookMin)),
   basteEveryMin: field.orNull(field.minutes(LIMITS.basteEveryMin)),
   restMin: field.minutes(LIMITS.restMin),

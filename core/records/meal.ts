@@ -16,6 +16,13 @@ export interface Meal {
 /** The `updatedAt` of a new record, until the store stamps it. */
 export const UNSTAMPED = '1970-01-01T00:00:00.000Z';
 
+export interface Dated {
+  updatedAt: string;
+}
+
+export const isUpdatedAfter = (a: Dated, b: Dated) =>
+  Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
+
 export type NewId = () => string;
 
 const recordsOf = ({ plan, dishes, steps, shoppingItems }: Meal) => [

@@ -179,3 +179,12 @@ test('standing meat out of the fridge never holds dinner up', () => {
   expect(startsInThePast(schedule, at('16:11'))).toBe(true);
   expect(hhmm(earliestServingAt(schedule, at('17:02')))).toBe('18:55');
 });
+
+test('an own step that a shorter time would leave until after dinner comes halfway', () => {
+  const ownSteps = [
+    { id: 'a', text: 'Turn them', from: 'start', offsetMin: 25 },
+  ];
+  expect(
+    timetable(scheduleOf([side('Potatoes', 20, 200, { ownSteps })])),
+  ).toContain('17:50 Turn them');
+});

@@ -4,9 +4,10 @@ import type { Meal } from '../records/meal';
 import type { Plan } from '../records/plan';
 import { stepId, type StepKind } from '../records/step';
 import { MINUTE, minutesBetween } from '../time';
+import { dialCorrections } from './dialCorrections';
 import { dishSteps, readyChecks } from './dishSteps';
 import { timeDishes } from './dishTimes';
-import { ovenSteps } from './ovenSteps';
+import { ovenSteps, plannedSpells } from './ovenSteps';
 import { pastSteps, progressOf, withProgress } from './progress';
 import type { PlannedStep, Schedule, TimedDish } from './types';
 
@@ -57,9 +58,11 @@ export function buildSchedule(meal: Meal, overrides: CookingRule[]): Schedule {
     : asRecorded;
 
   const planned: PlannedStep[] = [
-    ...plan.ovens.flatMap((_, oven) =>
-      ovenSteps(plan.id, oven, dishes, turnUp),
-    ),
+    ...plan.ovens.flatMap((_, oven) => {
+      const spells = plannedSpells(oven, dishes, turnUp);
+      const changes = ovenSteps(spells, turnUp);
+      return [...changes, ...dialCorrections(spells, changes, progress)];
+    }),
     ...dishes.flatMap(timed => dishSteps(timed, serveAt)),
     {
       id: stepId(plan.id, null, 'serve'),

@@ -5,6 +5,7 @@ import type { CookingRule } from '../records/cookingRule';
 import { isJoint, isMeat, type Dish } from '../records/dish';
 import { dialTemp } from './appliances';
 import { jointMinutes } from './cookTime';
+import { ruleFor } from './rules';
 import type { TimedDish } from './types';
 import type { Wording } from './wording';
 import type { WeightUnit } from '../records/settings';
@@ -84,6 +85,9 @@ export function describeWorking(
   const { turnUp } = words.schedule;
   return sentences(
     baseWorking(dish, overrides, words.display.weightUnit),
+    isJoint(dish) &&
+      recipe.tempC < ruleFor(dish, overrides).convTempC &&
+      'That rule is for a hotter oven, so add extra time.',
     dish.extraMin > 0 && `Includes ${dish.extraMin} min extra.`,
     tempC !== null &&
       (tempC !== ownDialC || ridesTurnUp) &&

@@ -2,8 +2,9 @@ import { COOKED_THROUGH, CORE_TEMP_BY_DONENESS, MEATS } from '../data/meats';
 import { formatMinutes } from '../format/clock';
 import { APPLIANCE_LABELS } from '../format/labels';
 import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
-import { isMeat, type Dish } from '../records/dish';
-import { isUnderFoil } from './dishSteps';
+import { isMeat } from '../records/dish';
+import { minutesBetween } from '../time';
+import { dueOutAt, isUnderFoil } from './dishSteps';
 import type { ScheduledStep, TimedDish } from './types';
 import type { Wording } from './wording';
 
@@ -19,14 +20,18 @@ const USDA_LOWEST = { degrees: 145, restMin: 3 };
 const theDishes = (dishes: TimedDish[]) =>
   listOf(dishes.map(timed => theDish(timed.dish)));
 
-function thermometerAdvice(dish: Dish, { display: { tempUnit } }: Wording) {
+function thermometerAdvice(
+  { dish }: TimedDish,
+  outAt: number,
+  { schedule, display: { tempUnit } }: Wording,
+) {
   const byMeat = dish.meatType ? MEATS[dish.meatType].coreTemp : COOKED_THROUGH;
   const degrees = (byMeat ?? CORE_TEMP_BY_DONENESS[dish.doneness ?? 'medium'])[
     tempUnit
   ];
   const isLowest = degrees === USDA_LOWEST.degrees;
   const restMin = Math.max(
-    dish.restMin + dish.waitMin,
+    Math.round(minutesBetween(outAt, schedule.serveAt)),
     isLowest ? USDA_LOWEST.restMin : 0,
   );
   const rest =
@@ -37,7 +42,7 @@ function thermometerAdvice(dish: Dish, { display: { tempUnit } }: Wording) {
 }
 
 function describeOvenStep(
-  { id, tempC, ovenChange }: ScheduledStep,
+  { tempC, ovenChange }: ScheduledStep,
   words: Wording,
 ): StepText {
   const to =
@@ -47,9 +52,11 @@ function describeOvenStep(
   if (!ovenChange) {
     return { title: `Set the oven${to}`, body: '' };
   }
-  const { turn, neededBy, after } = ovenChange;
+  const { turn, neededBy, after, clashesWith, isTurnUp } = ovenChange;
   const oven = words.oven(neededBy.oven ?? 0);
-  const riders = words.schedule.dishes.filter(timed => timed.ridesTurnUp);
+  const riders = words.schedule.dishes.filter(
+    timed => isTurnUp && timed.ridesTurnUp && timed.stage !== 'out',
+  );
   return {
     title:
       turn === 'on'
@@ -57,9 +64,11 @@ function describeOvenStep(
         : `Turn the ${oven} ${turn}${to}`,
     body: sentences(
       after.length > 0 && `Take out ${theDishes(after)} first.`,
-      id === words.schedule.turnUp?.stepId
-        ? `Leave ${theDishes(riders)} in.`
-        : `For ${theDish(neededBy.dish)} at ${words.time(neededBy.startAt)}.`,
+      riders.length > 0 && `Leave ${theDishes(riders)} in.`,
+      !isTurnUp &&
+        `For ${theDish(neededBy.dish)} at ${words.time(neededBy.startAt)}.`,
+      clashesWith.length > 0 &&
+        `Careful: that is the wrong temperature for ${theDishes(clashesWith)}.`,
     ),
   };
 }
@@ -93,13 +102,14 @@ function describeStart(
 }
 
 function describeRemoval(
-  { isCheck }: ScheduledStep,
-  { dish, cookMin }: TimedDish,
+  { isCheck, at }: ScheduledStep,
+  timed: TimedDish,
   words: Wording,
 ): StepText {
+  const { dish, cookMin } = timed;
   const out = dish.appliance === 'hob' ? 'off' : 'out';
   const advice = isMeat(dish)
-    ? thermometerAdvice(dish, words)
+    ? thermometerAdvice(timed, at, words)
     : `Take ${out} and keep warm.`;
   const hasHad = `${agree(
     dish,
@@ -136,7 +146,9 @@ export function describeStep(step: ScheduledStep, words: Wording): StepText {
     return describeOvenStep(step, words);
   }
   const { dish } = timed;
-  const outAt = words.time(step.isCheck ? timed.readyAt : timed.endAt);
+  const outAt = words.time(
+    step.at < dueOutAt(timed) ? dueOutAt(timed) : timed.endAt,
+  );
   switch (kind) {
     case 'start_cook':
       return describeStart(timed, words);

@@ -8,6 +8,13 @@ import type { PlannedStep, ScheduledStep, TimedDish } from './types';
 
 const OVERCOOKED_AFTER_MIN = 5;
 
+const isPastItsTime = ({ stage, readyAt, endAt }: TimedDish) =>
+  stage === 'in' && minutesBetween(readyAt, endAt) >= OVERCOOKED_AFTER_MIN;
+
+/** When the cook will first be called to take a dish out, or when it came out. */
+export const dueOutAt = (timed: TimedDish) =>
+  isPastItsTime(timed) ? timed.readyAt : timed.endAt;
+
 const step = (
   timed: TimedDish,
   kind: StepKind,
@@ -49,9 +56,15 @@ const foilOff = (timed: TimedDish, endAt: number) =>
 
 function ownSteps(timed: TimedDish, serveAt: number) {
   return timed.dish.ownSteps.map(({ id, text, from, offsetMin, optional }) => {
-    const anchor = from === 'start' ? timed.planned.from : serveAt;
+    const asSet =
+      (from === 'start' ? timed.planned.from : serveAt) + offsetMin * MINUTE;
+    // A shorter cooking time can leave "Turn the potatoes" until after dinner.
+    const at =
+      from === 'start' && asSet >= serveAt
+        ? timed.planned.from + Math.floor(timed.cookMin / 2) * MINUTE
+        : asSet;
     return {
-      ...step(timed, 'custom', anchor + offsetMin * MINUTE, id),
+      ...step(timed, 'custom', at, id),
       text,
       optional,
     };
@@ -74,20 +87,22 @@ export function readyChecks(
   timed: TimedDish,
   progress: Progress,
 ): ScheduledStep[] {
-  if (
-    timed.stage !== 'in' ||
-    minutesBetween(timed.readyAt, timed.endAt) < OVERCOOKED_AFTER_MIN
-  ) {
-    return [];
+  const removal = withProgress(
+    step(timed, 'remove_rest', timed.readyAt),
+    progress,
+  );
+  const check: ScheduledStep = {
+    ...removal,
+    at: timed.readyAt,
+    state: 'pending',
+    isCheck: true,
+  };
+  if (!isPastItsTime(timed)) {
+    // Skipping its removal doesn't take a dish out.
+    return timed.stage === 'in' && removal.state === 'skipped' ? [check] : [];
   }
-  const removal = step(timed, 'remove_rest', timed.readyAt);
   const foilStillOn = foilOff(timed, timed.readyAt)
-    .map(foil => withProgress(foil, progress))
+    .map(foil => ({ ...withProgress(foil, progress), isCheck: true }))
     .filter(foil => foil.state === 'pending');
-  // Skipping its removal doesn't take a dish out, so the check stands.
-  const { snoozedUntil } = withProgress(removal, progress);
-  return [
-    ...foilStillOn,
-    { ...removal, state: 'pending' as const, snoozedUntil },
-  ].map(check => ({ ...check, isCheck: true }));
+  return [...foilStillOn, check];
 }

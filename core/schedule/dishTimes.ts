@@ -8,6 +8,7 @@ import { stepId, type StepKind } from '../records/step';
 import { MINUTE, minutesBetween } from '../time';
 import { dialOffset, dialTemp } from './appliances';
 import { recipeOf, restMinOf } from './cookTime';
+import { ovenStepId } from './ovenSteps';
 import { doneAt, type Progress } from './progress';
 import type { ScheduledTurnUp, TimedDish } from './types';
 
@@ -79,7 +80,7 @@ function scheduleTurnUp(
       serveAt - beforeServingMin * MINUTE,
     );
   const tempC = dialTemp(plan.turnUp.tempC, inOven[0].dish.appliance);
-  const id = stepId(plan.id, null, 'preheat', `${oven}-${tempC}-up`);
+  const id = ovenStepId(plan.id, oven, tempC, 'up');
   return {
     stepId: id,
     oven,

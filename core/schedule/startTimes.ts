@@ -11,11 +11,16 @@ const nextEssentialStep = (schedule: Schedule) =>
 export const startsInThePast = (schedule: Schedule, now: number) =>
   (nextEssentialStep(schedule)?.at ?? now) < startOfMinute(now);
 
-/** The first serving time on the picker that leaves no essential step in the past. */
+/** The first serving time on the picker that leaves no essential step in the past, and no dish short. */
 export function earliestServingAt(schedule: Schedule, now: number) {
   const toGo =
     schedule.serveAt - (nextEssentialStep(schedule)?.at ?? schedule.serveAt);
-  return nextPickerStep(Math.max(startOfMinute(now) + toGo, now + 1));
+  const onceCooked = schedule.dishes
+    .filter(timed => timed.stage === 'in')
+    .map(timed => schedule.serveAt + timed.readyAt - timed.endAt);
+  return nextPickerStep(
+    Math.max(startOfMinute(now) + toGo, now + 1, ...onceCooked),
+  );
 }
 
 /** The step that brings a dish's oven to its temperature. */

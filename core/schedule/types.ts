@@ -55,6 +55,9 @@ export interface PlannedStep {
     neededBy: TimedDish;
     /** The dishes that have to come out first. */
     after: TimedDish[];
+    /** The dishes that will still be in, wanting another temperature. */
+    clashesWith: TimedDish[];
+    isTurnUp?: boolean;
   };
 }
 

@@ -6,8 +6,11 @@ import type { Call } from '../../core/cooking/agenda';
 import { doneLabel } from '../../core/cooking/describeCall';
 import { useCooking } from '../../hooks/useCooking';
 import { useDone } from './useDone';
+import { useSecondTapGuard } from './useSecondTapGuard';
 
-export default function CallButtons({ steps }: Pick<Call, 'steps'>) {
+export default function CallButtons(call: Call) {
+  const { steps } = call;
+  const guarded = useSecondTapGuard(call);
   const { snooze } = useCooking();
   const done = useDone();
   return (
@@ -24,7 +27,7 @@ export default function CallButtons({ steps }: Pick<Call, 'steps'>) {
         size="knuckle"
         icon={Check}
         label={doneLabel(steps)}
-        onPress={() => done.press(steps)}
+        onPress={guarded(() => done.press(steps))}
         className="grow-[3]"
       />
       {done.question}

@@ -4,13 +4,15 @@ import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import TextButton from '../../components/TextButton';
 import type { Call } from '../../core/cooking/agenda';
-import { canSkip, describeCall } from '../../core/cooking/describeCall';
+import { describeCall } from '../../core/cooking/describeCall';
+import { canSkip } from '../../core/cooking/stepActions';
 import { describeStep } from '../../core/schedule/describeStep';
 import type { ScheduledStep } from '../../core/schedule/types';
 import { useCooking } from '../../hooks/useCooking';
 import { usePlan } from '../../hooks/usePlan';
 import Countdown from './Countdown';
 import NeedsLonger from './NeedsLonger';
+import { useSecondTapGuard } from './useSecondTapGuard';
 
 interface CallCardProps extends PropsWithChildren {
   call: Call;
@@ -27,6 +29,7 @@ export default function CallCard({
   const { words } = usePlan();
   const { skip } = useCooking();
 
+  const guarded = useSecondTapGuard(call);
   const { steps } = call;
   // A busy minute is set smaller, so that Done stays within reach.
   const isBusy = steps.length > 1;
@@ -38,7 +41,7 @@ export default function CallCard({
           {describeCall(call, words, now)}
         </AppText>
         {steps.every(canSkip) && (
-          <TextButton label="Skip" onPress={() => skip(steps)} />
+          <TextButton label="Skip" onPress={guarded(() => skip(steps))} />
         )}
       </View>
       <Countdown to={call.at} />

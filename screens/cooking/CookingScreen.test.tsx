@@ -63,7 +63,9 @@ test('serving early is asked about, and finishes the cook', async () => {
   const phone = await cookingAt('17:30', [
     side('Stock', 30, null, { appliance: 'hob' }),
   ]);
-  await tap('Done', 'Done');
+  await tap('Done');
+  await act(() => phone.moveTo('17:31'));
+  await tap('Done');
   sees('Serving already?');
   await tap('Yes, just now');
   sees('Dinner is served');
@@ -99,4 +101,20 @@ test('starting another plan asks before it ends this cook', async () => {
   sees('Leave Sunday dinner?');
   await tap('Cook this instead');
   sees('Dinner at 21:00');
+});
+
+test("a double tap doesn't answer the next step before it is due", async () => {
+  const phone = await cookingAt('15:55', ['chicken']);
+  await tap('Done', 'Done');
+  expect(phone.alerts[0]).toBe('16:10 Preheat the oven to 190°C');
+});
+
+test('a dinner on another day says so, and can be cooked now', async () => {
+  await cookingAt(
+    '17:00',
+    mealOf([CHICKEN], { servingAt: '2027-01-11T18:00:00Z' }),
+  );
+  sees('This dinner is on Mon 11 Jan.');
+  await tap('Cook it now, for 18:50');
+  sees('Dinner at 18:50', 'Now');
 });

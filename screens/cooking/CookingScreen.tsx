@@ -12,6 +12,7 @@ import CallCard from './CallCard';
 import CookingHeader from './CookingHeader';
 import CookingLinks from './CookingLinks';
 import CookingNow from './CookingNow';
+import FarOffNote from './FarOffNote';
 import Finish from './Finish';
 import NextSteps from './NextSteps';
 import OverduePrompt from './OverduePrompt';
@@ -34,7 +35,7 @@ export default function CookingScreen() {
     return <Finish />;
   }
   const isShort = height / fontScale < ROOM_FOR_A_WHOLE_CARD;
-  const buttons = call && <CallButtons steps={call.steps} />;
+  const buttons = call && <CallButtons {...call} />;
   return (
     <Screen
       header={<CookingHeader />}
@@ -43,6 +44,7 @@ export default function CookingScreen() {
       <Page topic={call?.steps[0].id}>
         <AlertTrouble />
         <WatchNote />
+        <FarOffNote />
         <OverduePrompt />
         {call && (
           <CallCard call={call} now={now} onPick={setPicked}>

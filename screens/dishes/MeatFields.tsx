@@ -17,10 +17,10 @@ export default function MeatFields({ form }: DishFormProps) {
         <SelectField
           half
           label="Meat"
-          options={MEAT_TYPES}
+          options={[...MEAT_TYPES, 'other'] as const}
           labelOf={capitalise}
-          value={dish.meatType}
-          onChange={form.chooseMeat}
+          value={dish.meatType ?? 'other'}
+          onChange={meat => form.chooseMeat(meat === 'other' ? null : meat)}
         />
         <WeightField form={form} />
       </FieldRow>

@@ -6,11 +6,12 @@ import {
   describeRemedy,
   describeTooSmall,
 } from '../../core/oven/describeProposal';
+import type { SortedMeal } from '../../core/oven/sortOven';
 import type { Dish } from '../../core/records/dish';
 import type { Proposal } from '../../hooks/useOvenProposal';
 
 interface LongWaitsProps extends Pick<Proposal, 'remedy'> {
-  sorted: NonNullable<Proposal['sorted']>;
+  sorted: SortedMeal;
   onAirFry: (dish: Dish) => void;
 }
 

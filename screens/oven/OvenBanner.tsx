@@ -8,8 +8,9 @@ import {
   describeLongWaits,
   describeTooSmall,
 } from '../../core/oven/describeProposal';
+import { meatsOutTooLong } from '../../core/oven/outTooLong';
 import { ovenProblems } from '../../core/oven/problems';
-import { isOutTooLong, isSorted } from '../../core/oven/sortOven';
+import { isSorted } from '../../core/oven/sortOven';
 import type { Wording } from '../../core/schedule/wording';
 import { useOvenEdits } from '../../hooks/useOvenProposal';
 import { usePlan } from '../../hooks/usePlan';
@@ -21,9 +22,7 @@ function warnings(words: Wording) {
   const problems = [
     ...groupBy(ovenProblems(schedule), problem => problem.kind).values(),
   ];
-  const isUnsafe = schedule.dishes.some(
-    timed => timed.stage !== 'out' && isOutTooLong(timed.dish),
-  );
+  const isUnsafe = meatsOutTooLong(schedule).length > 0;
   return [
     ...problems.map(([first]) => describeProblem(first, words)),
     ...(isUnsafe ? [{ title: describeTooSmall(schedule) }] : []),

@@ -18,7 +18,7 @@ interface RestoreSheetProps extends Closable {
 }
 
 export default function RestoreSheet({ backup, onClose }: RestoreSheetProps) {
-  const { isCookUnderWay, merge, replaceAll } = useRestore(backup);
+  const { losses, merge, replaceAll } = useRestore(backup);
   const [isAsking, setAsking] = useState(false);
   const now = useNow(HOUR);
   const { meals, exportedAt } = backup;
@@ -32,8 +32,8 @@ export default function RestoreSheet({ backup, onClose }: RestoreSheetProps) {
     return (
       <ConfirmSheet
         isDestructive
-        title="You are still cooking"
-        message="Replacing everything ends that cook and stops its alerts."
+        title="Replace everything?"
+        message={losses}
         confirm={{ label: 'Replace all', onPress: replaceAll }}
         onClose={onClose}
       />
@@ -66,9 +66,7 @@ export default function RestoreSheet({ backup, onClose }: RestoreSheetProps) {
           title="Replace all"
           tone="danger"
           detail="Deletes every plan and setting here, and keeps only the backup's."
-          onPress={() =>
-            isCookUnderWay ? setAsking(true) : finish(replaceAll)
-          }
+          onPress={() => (losses ? setAsking(true) : finish(replaceAll))}
         />
       </RowGroup>
     </Sheet>

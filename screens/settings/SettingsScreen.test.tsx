@@ -72,7 +72,7 @@ test('Replace all asks first while a cook is under way', async () => {
   await tap('Settings', 'Restore');
   await screen.findByText('Restore this backup?', {}, { timeout: 10000 });
   await tap('Replace all');
-  sees('You are still cooking');
+  sees(/^You are still cooking/);
   expect(phone.alerts).toHaveLength(4);
   await tap('Replace all', 'Back');
   sees('Left cooking, so alerts are off.');

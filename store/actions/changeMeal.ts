@@ -31,6 +31,8 @@ export interface EditOptions {
   undoLabel?: string;
   /** Saved in the same write as the plan. */
   device?: Partial<Device>;
+  /** What no pending start may be pulled earlier than. By default, the schedule as it stands. */
+  before?: Schedule | null;
 }
 
 /** The one way that a plan changes on this device. */
@@ -38,7 +40,7 @@ export const changeMeal =
   (
     planId: string,
     edit: MealEdit,
-    { say, undoLabel, device }: EditOptions = {},
+    { say, undoLabel, device, before }: EditOptions = {},
   ): AppThunk<boolean> =>
   (dispatch, getState) => {
     const schedule = selectSchedule(getState(), planId);
@@ -52,7 +54,8 @@ export const changeMeal =
       changeLedger((ledger, kitchen) => {
         const safe = keepNeverShort(
           edit(schedule.meal, { ...kitchen, schedule }),
-          kitchen.overrides,
+          before === undefined ? schedule : before,
+          kitchen,
         );
         shortfall = safe.shortfall;
         return writeMeal(
@@ -95,7 +98,10 @@ export const undoLastChange = (): AppThunk => (dispatch, getState) => {
       undo.after.plan.status === 'finished' ? undo.cookBefore : null;
     const cook = selectDevice(getState()).cook ?? endedCook;
     dispatch(
-      changeMeal(undo.before.plan.id, () => undo.before, { device: { cook } }),
+      changeMeal(undo.before.plan.id, () => undo.before, {
+        device: { cook },
+        before: null,
+      }),
     );
   }
 };

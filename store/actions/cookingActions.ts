@@ -1,9 +1,9 @@
 import { openSteps } from '../../core/cooking/agenda';
 import { runLate } from '../../core/cooking/lateness';
+import { needsLonger } from '../../core/cooking/needsLonger';
 import { withStatus } from '../../core/cooking/status';
 import {
   markDone,
-  needsLonger,
   skip,
   snooze,
   type DoneWhen,
@@ -72,7 +72,7 @@ export const completeSteps = (stepIds: string[], when: DoneWhen) =>
   );
 
 export const skipSteps = (stepIds: string[]) =>
-  onOpenSteps(stepIds, 'Skip', ({ meal }, steps) => skip(meal, steps));
+  onOpenSteps(stepIds, 'Skip', skip);
 
 export const snoozeSteps = (stepIds: string[]) =>
   onOpenSteps(stepIds, 'Snooze', ({ meal }, steps, now) =>

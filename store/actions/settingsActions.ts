@@ -8,6 +8,7 @@ import { UNSTAMPED } from '../../core/records/meal';
 import type { Settings } from '../../core/records/settings';
 import { selectPreferences } from '../selectors';
 import type { AppThunk } from '../types';
+import { changeAroundCook } from './changeAroundCook';
 import { changeLedger } from './changeLedger';
 
 export const changeSettings =
@@ -35,12 +36,14 @@ export const overrideRule =
     );
     const own = rule ? [{ ...rule, updatedAt: UNSTAMPED }] : [];
     dispatch(
-      changeLedger((ledger, { now }) =>
-        writePreferences(
-          ledger,
-          { settings, ruleOverrides: [...others, ...own] },
-          now,
-        ),
+      changeAroundCook(
+        (ledger, { now }) =>
+          writePreferences(
+            ledger,
+            { settings, ruleOverrides: [...others, ...own] },
+            now,
+          ),
+        'That rule changes the dinner that you are cooking.',
       ),
     );
   };

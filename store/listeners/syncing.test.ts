@@ -1,6 +1,7 @@
 import { merge, replaceAll } from '../../core/backup/restore';
 import { startOver } from '../../core/cooking/status';
 import { changeDish, removeDish } from '../../core/plans/editDishes';
+import { setServingTime } from '../../core/plans/planDetails';
 import { createFakeCloud } from '../../dev/standIns/fakeCloud';
 import { at, backupOf, CHICKEN, mealOf } from '../../test/kitchen';
 import { Phone, settled } from '../../test/phone';
@@ -153,6 +154,20 @@ describe('a cook under way', () => {
 
   test.each([
     ['deleted', deletePlan(PLAN_ID)],
+    [
+      'given another serving time',
+      changeMeal(PLAN_ID, meal => setServingTime(meal, at('18:45'))),
+    ],
+    [
+      'replaced by an old backup',
+      changeLedger((ledger, { now }) =>
+        replaceAll(
+          ledger,
+          backupOf([changeDish(MEAL, MEAL.dishes[0].id, { weightKg: 1 })]),
+          now,
+        ),
+      ),
+    ],
     ['started over', changeMeal(PLAN_ID, startOver)],
     [
       'left without its chicken',
@@ -169,6 +184,15 @@ describe('a cook under way', () => {
       startAt: at('16:32'),
     });
     expect(tablet.meals).toEqual(phone.meals);
+  });
+
+  test('takes a new weight from the other device, and says so', async () => {
+    const { phone, tablet } = await cookingOnPhone();
+    await tablet.run(editDish(0, { weightKg: 2 }));
+    expect(phone.alerts).toContain('18:12 Chicken out');
+    expect(phone.state.feedback.notice.text).toMatch(
+      /^Another device.* to 18:27/,
+    );
   });
 
   test('on both devices at once keeps its own times on each, and falls quiet', async () => {

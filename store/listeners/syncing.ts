@@ -1,14 +1,10 @@
 import type { Ledger } from '../../core/ledger/ledger';
-import {
-  markSent,
-  receive,
-  switchSync,
-  unsentRecords,
-} from '../../core/sync/queue';
+import { markSent, receive, unsentRecords } from '../../core/sync/queue';
 import { SECOND } from '../../core/time';
 import { SyncRefusedError } from '../../services/syncStore';
+import { changeAroundCook } from '../actions/changeAroundCook';
+import { setSync } from '../actions/syncActions';
 import { selectDevice, selectUnsentCount } from '../selectors';
-import { ledgerChanged } from '../slices/ledgerSlice';
 import { statusChanged, type Status } from '../slices/statusSlice';
 import type { StoreContext } from '../types';
 import { oneAtATime } from './oneAtATime';
@@ -30,8 +26,12 @@ export function startSyncing({
 
   function update(change: (ledger: Ledger) => Ledger) {
     if (device().syncOn) {
-      ownChange = change(getState().ledger);
-      dispatch(ledgerChanged(ownChange));
+      dispatch(
+        changeAroundCook(
+          ledger => (ownChange = change(ledger)),
+          'Another device has changed the times.',
+        ),
+      );
     }
   }
 
@@ -53,7 +53,7 @@ export function startSyncing({
       return syncOn ? exchange() : syncStore.withdraw();
     }
     if ((await syncStore.cameWithPlans()) && device().syncOn === null) {
-      dispatch(ledgerChanged(switchSync(getState().ledger, true)));
+      dispatch(setSync(true));
     }
   }
 

@@ -139,13 +139,20 @@ function heatGiven({ dish, tempC, startAt, endAt, ridesTurnUp }, turnUp) {
   );
 }
 
-function checkDishes({ meal, dishes, checks, turnUp, serveAt }) {
+function checkDishes({ meal, dishes, steps, checks, turnUp, serveAt }) {
+  const wasSkipped = (timed, kind) =>
+    steps.some(
+      step =>
+        step.timed === timed && step.kind === kind && step.state === 'skipped',
+    );
   assert.equal(
     serveAt,
     Date.parse(meal.plan.servingAt) + meal.plan.lateOffsetMin * MINUTE,
     'lateness is recorded',
   );
-  for (const timed of dishes.filter(({ stage }) => stage !== 'out')) {
+  for (const timed of dishes.filter(
+    each => each.stage !== 'out' && !wasSkipped(each, 'start_cook'),
+  )) {
     const { dish, recipe, startAt, endAt } = timed;
     const minutesIn = (endAt - startAt) / MINUTE;
     const isMeat = dish.category === 'meat';
@@ -171,11 +178,12 @@ function checkDishes({ meal, dishes, checks, turnUp, serveAt }) {
     const check = checks.find(
       step => step.timed === timed && step.kind === 'remove_rest',
     );
-    const isPastItsTime =
-      timed.stage === 'in' && endAt - timed.readyAt >= 5 * MINUTE;
+    const needsCheck =
+      timed.stage === 'in' &&
+      (endAt - timed.readyAt >= 5 * MINUTE || wasSkipped(timed, 'remove_rest'));
     assert.equal(
       check?.at,
-      isPastItsTime ? timed.readyAt : undefined,
+      needsCheck ? timed.readyAt : undefined,
       `${dish.name} has its ready check`,
     );
     assert(
