@@ -1,8 +1,8 @@
 import { act } from '@testing-library/react-native';
+import { deletePlan } from './store/actions/planActions';
 import { CHICKEN, mealOf } from './test/kitchen';
 import { cooking, Phone } from './test/phone';
 import { renderApp, renderPlan, sees, tap } from './test/renderApp';
-import { deletePlan } from './store/actions/planActions';
 
 test('reopens in cooking mode, and takes the splash down', async () => {
   const phone = await cooking([CHICKEN]);

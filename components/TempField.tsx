@@ -3,7 +3,7 @@ import type { Appliance } from '../core/records/dish';
 import type { Range } from '../core/records/fields';
 import { LIMITS } from '../core/records/limits';
 import { dialTemp } from '../core/schedule/appliances';
-import { useDisplay } from '../hooks/useSettings';
+import { useDisplay } from '../hooks/useDisplay';
 import type { FieldProps } from './Field';
 import StepperField from './StepperField';
 

@@ -13,8 +13,8 @@ import {
   startCooking,
 } from '../store/actions/cookingActions';
 import { noticeChanged } from '../store/slices/feedbackSlice';
+import { useEdit } from './useEdit';
 import { usePlan } from './usePlan';
-import { useEdit } from './usePlanEdits';
 import { useAppDispatch } from './useStore';
 
 const idsOf = (steps: ScheduledStep[]) => steps.map(step => step.id);

@@ -1,7 +1,4 @@
-import { useDeferredValue } from 'react';
-
-/** False for a screen's first frame. What lies below the fold waits for true, so the screen opens sooner. */
-export const useHasOpened = () => useDeferredValue(true, false);
+import { useHasOpened } from './useHasOpened';
 
 export const useFirstScreenful = <Item>(items: Item[], count: number) =>
   useHasOpened() ? items : items.slice(0, count);

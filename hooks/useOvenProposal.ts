@@ -5,17 +5,14 @@ import {
   waitingTooLong,
   type Remedy,
 } from '../core/oven/remedy';
-import { resetOven, sortOven, type SortedMeal } from '../core/oven/sortOven';
+import { sortOven, type SortedMeal } from '../core/oven/sortOven';
 import type { Dish } from '../core/records/dish';
-import type { Meal } from '../core/records/meal';
 import { buildSchedule } from '../core/schedule/buildSchedule';
 import type { Schedule } from '../core/schedule/types';
 import { letScreenDraw } from './letScreenDraw';
 import { usePlan } from './usePlan';
-import { useEdit } from './usePlanEdits';
 import { useRules } from './useRules';
 import { useServices } from './useServices';
-import { useUndo } from './useUndo';
 
 export interface Proposal {
   /** The schedule that it was worked out from. */
@@ -75,20 +72,4 @@ export function useOvenProposal(airFried: Dish | null): Proposal | null {
   }, [basis, airFried, overrides, clock]);
 
   return proposal?.basis === basis ? proposal : null;
-}
-
-const SORTING = 'Apply';
-
-export function useOvenEdits() {
-  const edit = useEdit();
-  const undo = useUndo(usePlan().plan.id);
-  return {
-    apply: (sorted: Meal) => edit(() => sorted, { undoLabel: SORTING }),
-    undoApply: undo?.what === SORTING ? undo.onPress : null,
-    reset: () =>
-      edit(resetOven, {
-        say: 'Every dish is back at its own temperature.',
-        undoLabel: 'Reset',
-      }),
-  };
 }

@@ -15,20 +15,9 @@ import {
 } from '../core/plans/planDetails';
 import type { Dish } from '../core/records/dish';
 import { askForAlerts } from '../store/actions/alertActions';
-import {
-  changeMeal,
-  type EditOptions,
-  type MealEdit,
-} from '../store/actions/changeMeal';
+import { useEdit } from './useEdit';
 import { usePlan } from './usePlan';
 import { useAppDispatch } from './useStore';
-
-export function useEdit() {
-  const dispatch = useAppDispatch();
-  const { plan } = usePlan();
-  return (edit: MealEdit, options?: EditOptions) =>
-    dispatch(changeMeal(plan.id, edit, options));
-}
 
 export function usePlanEdits() {
   const dispatch = useAppDispatch();

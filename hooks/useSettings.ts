@@ -1,9 +1,7 @@
 import type { Settings } from '../core/records/settings';
 import { changeSettings } from '../store/actions/settingsActions';
-import { selectDisplay, selectSettings } from '../store/selectors';
+import { selectSettings } from '../store/selectors';
 import { useAppDispatch, useAppSelector } from './useStore';
-
-export const useDisplay = () => useAppSelector(selectDisplay);
 
 export function useSettings() {
   const dispatch = useAppDispatch();

@@ -6,11 +6,11 @@ import { ovenProblems } from '../oven/problems';
 import { describeThaw, thawTimes } from '../plans/thawing';
 import type { Meal } from '../records/meal';
 import type { WeightUnit } from '../records/settings';
+import { stepsAndChecks } from '../schedule/buildSchedule';
 import { describeDish } from '../schedule/describeDish';
 import { describeStep } from '../schedule/describeStep';
 import type { ScheduledStep } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
-import { stepsAndChecks } from '../schedule/buildSchedule';
 import { shoppingList } from '../shopping/shoppingList';
 
 const paragraphs = (...groups: string[][]) =>

@@ -1,8 +1,8 @@
 import { formatDayAndTime } from '../format/clock';
+import { toGrams } from '../format/weight';
 import { theDish } from '../format/words';
 import { isJoint } from '../records/dish';
 import type { Schedule } from '../schedule/types';
-import { toGrams } from '../format/weight';
 import { HOUR } from '../time';
 
 /** Covers both the Food Standards Agency's advice and the USDA's. */

@@ -3,12 +3,12 @@ import { APPLIANCE_LABELS } from '../format/labels';
 import { capitalise, dotted, sentences } from '../format/words';
 import type { CookingRule } from '../records/cookingRule';
 import { isJoint, isMeat, type Dish } from '../records/dish';
+import type { WeightUnit } from '../records/settings';
 import { dialTemp } from './appliances';
 import { jointMinutes } from './cookTime';
 import { ruleFor } from './rules';
 import type { TimedDish } from './types';
 import type { Wording } from './wording';
-import type { WeightUnit } from '../records/settings';
 
 /** "Oven · 190°C · 80 min" */
 export function describeDish(

@@ -13,7 +13,7 @@ import { CATEGORY_LABELS } from '../../core/format/labels';
 import { blankDish, libraryDish } from '../../core/plans/newDish';
 import { CATEGORIES, isMeat } from '../../core/records/dish';
 import { useDishForm } from '../../hooks/useDishForm';
-import { useHasOpened } from '../../hooks/useFirstScreenful';
+import { useHasOpened } from '../../hooks/useHasOpened';
 import { useKitchen } from '../../hooks/useKitchen';
 import { usePlan } from '../../hooks/usePlan';
 import { usePlanEdits } from '../../hooks/usePlanEdits';

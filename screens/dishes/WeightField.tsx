@@ -5,7 +5,7 @@ import { showWeight } from '../../core/input/typedWeight';
 import { feeds } from '../../core/plans/portions';
 import { isJoint } from '../../core/records/dish';
 import type { DishFormProps } from '../../hooks/useDishForm';
-import { useDisplay } from '../../hooks/useSettings';
+import { useDisplay } from '../../hooks/useDisplay';
 
 type WeightFieldProps = DishFormProps &
   Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'>;

@@ -12,7 +12,7 @@ import { meatsOutTooLong } from '../../core/oven/outTooLong';
 import { ovenProblems } from '../../core/oven/problems';
 import { isSorted } from '../../core/oven/sortOven';
 import type { Wording } from '../../core/schedule/wording';
-import { useOvenEdits } from '../../hooks/useOvenProposal';
+import { useOvenEdits } from '../../hooks/useOvenEdits';
 import { usePlan } from '../../hooks/usePlan';
 import ProposalSheet from './ProposalSheet';
 

@@ -6,7 +6,8 @@ import Sheet, { type Closable } from '../../components/Sheet';
 import Working from '../../components/Working';
 import { describeNoFit } from '../../core/oven/describeProposal';
 import type { Dish } from '../../core/records/dish';
-import { useOvenEdits, useOvenProposal } from '../../hooks/useOvenProposal';
+import { useOvenEdits } from '../../hooks/useOvenEdits';
+import { useOvenProposal } from '../../hooks/useOvenProposal';
 import LongWaits from './LongWaits';
 import ProposedChanges from './ProposedChanges';
 

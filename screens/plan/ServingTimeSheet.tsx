@@ -7,9 +7,9 @@ import { servingTimeError } from '../../core/plans/planDetails';
 import { earliestServingAt } from '../../core/schedule/startTimes';
 import type { Schedule } from '../../core/schedule/types';
 import { MINUTE, nextPickerStep } from '../../core/time';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useNow } from '../../hooks/useNow';
 import { useServices } from '../../hooks/useServices';
-import { useDisplay } from '../../hooks/useSettings';
 
 interface ServingTimeSheetProps extends Closable {
   value: number;

@@ -7,7 +7,7 @@ import Section from '../../components/Section';
 import { planGroups } from '../../core/plans/planGroups';
 import type { Meal } from '../../core/records/meal';
 import { MINUTE, STEP_MIN } from '../../core/time';
-import { useHasOpened } from '../../hooks/useFirstScreenful';
+import { useHasOpened } from '../../hooks/useHasOpened';
 import { useNow } from '../../hooks/useNow';
 import PlanScope from '../../navigation/PlanScope';
 import LeftCookingCard from './LeftCookingCard';

@@ -9,7 +9,7 @@ import { OCCASION_LABELS } from '../../core/format/labels';
 import { count, dotted } from '../../core/format/words';
 import type { Meal } from '../../core/records/meal';
 import { serveTimeOf } from '../../core/schedule/buildSchedule';
-import { useDisplay } from '../../hooks/useSettings';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useStack } from '../../navigation/routes';
 import type { PlanAction } from './planActions';
 

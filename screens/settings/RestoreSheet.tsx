@@ -10,8 +10,8 @@ import type { Backup } from '../../core/backup/backupFile';
 import { formatDate } from '../../core/format/clock';
 import { listOf } from '../../core/format/words';
 import { HOUR } from '../../core/time';
-import { useRestore } from '../../hooks/useBackup';
 import { useNow } from '../../hooks/useNow';
+import { useRestore } from '../../hooks/useRestore';
 
 interface RestoreSheetProps extends Closable {
   backup: Backup;

@@ -12,8 +12,8 @@ import {
 } from '../../core/records/cookingRule';
 import { fieldErrors } from '../../core/records/fields';
 import { RULE_WEIGHT } from '../../core/schedule/describeDish';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useRules } from '../../hooks/useRules';
-import { useDisplay } from '../../hooks/useSettings';
 
 const MINUTE_FIELDS = ['minPer500g', 'extraMin', 'restMin'] as const;
 

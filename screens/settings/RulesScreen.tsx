@@ -12,8 +12,8 @@ import { dotted } from '../../core/format/words';
 import { ruleKey, type CookingRule } from '../../core/records/cookingRule';
 import { describeRule } from '../../core/schedule/describeDish';
 import { ruleFor } from '../../core/schedule/rules';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useRules } from '../../hooks/useRules';
-import { useDisplay } from '../../hooks/useSettings';
 import RuleSheet from './RuleSheet';
 
 export default function RulesScreen() {

@@ -6,7 +6,7 @@ import { fieldErrors } from '../../core/records/fields';
 import { shoppingItemSchema } from '../../core/records/shoppingItem';
 import { reworded } from '../../core/shopping/editList';
 import type { ShoppingLine } from '../../core/shopping/shoppingList';
-import { useShoppingEdits } from '../../hooks/useShoppingList';
+import { useShoppingEdits } from '../../hooks/useShoppingEdits';
 
 interface ItemSheetProps extends Closable {
   line: ShoppingLine;

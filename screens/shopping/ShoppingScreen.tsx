@@ -17,7 +17,8 @@ import type { ShoppingLine } from '../../core/shopping/shoppingList';
 import { useFirstScreenful } from '../../hooks/useFirstScreenful';
 import { usePlan } from '../../hooks/usePlan';
 import { useSharing } from '../../hooks/useSharing';
-import { useShoppingEdits, useShoppingList } from '../../hooks/useShoppingList';
+import { useShoppingEdits } from '../../hooks/useShoppingEdits';
+import { useShoppingList } from '../../hooks/useShoppingList';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
 

@@ -3,8 +3,8 @@ import AppText from '../../components/AppText';
 import { clamp } from '../../core/collections';
 import { formatTime } from '../../core/format/clock';
 import { SECOND } from '../../core/time';
+import { useDisplay } from '../../hooks/useDisplay';
 import { useNow } from '../../hooks/useNow';
-import { useDisplay } from '../../hooks/useSettings';
 import { useChartScale } from './chartScale';
 
 const HALF_THE_PILL = 52;

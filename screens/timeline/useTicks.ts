@@ -1,5 +1,5 @@
-import { ticksOf } from '../../core/timeline/axis';
 import { MINUTE, roundUpTo } from '../../core/time';
+import { ticksOf } from '../../core/timeline/axis';
 import { useChartScale } from './chartScale';
 
 const INTERVALS_MIN = [5, 10, 15, 30, 60, 120, 180, 360];

@@ -1,6 +1,6 @@
 import { costOf } from './cost';
-import type { Draft } from './draft';
 import { searchAtLeastDelay } from './delay';
+import type { Draft } from './draft';
 import type { OvenMenu, OvenPlan } from './types';
 
 // Steps and never the clock end the search, so a menu always gets the same plan.
