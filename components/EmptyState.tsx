@@ -4,8 +4,7 @@ import AppText from './AppText';
 import IconTile, { type IconTileProps } from './IconTile';
 
 interface EmptyStateProps
-  extends PropsWithChildren,
-    Pick<IconTileProps, 'glyph' | 'tint'> {
+  extends PropsWithChildren, Pick<IconTileProps, 'glyph' | 'tint'> {
   title: string;
   message: string;
 }

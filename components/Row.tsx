@@ -5,8 +5,10 @@ import type { Tone } from '../theme/tones';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export interface RowProps
-  extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
+export interface RowProps extends Pick<
+  PressableProps,
+  'role' | 'aria-checked' | 'aria-expanded'
+> {
   title: string;
   detail?: string;
   tone?: Tone;

@@ -2,8 +2,10 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import Row, { type RowProps } from './Row';
 
-interface SwitchRowProps
-  extends Pick<RowProps, 'title' | 'detail' | 'leading'> {
+interface SwitchRowProps extends Pick<
+  RowProps,
+  'title' | 'detail' | 'leading'
+> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -8,8 +8,7 @@ import { useServices } from './useServices';
 import { useAppDispatch } from './useStore';
 
 type Picked =
-  | { backup: Backup; cause?: undefined }
-  | { backup?: undefined; cause: string };
+  { backup: Backup; cause?: undefined } | { backup?: undefined; cause: string };
 
 export function useBackup() {
   const dispatch = useAppDispatch();

@@ -40,9 +40,7 @@ export function reminders(
       id: alertId(plan.id, 'start'),
       at: step.at - START_NOTICE_MIN * MINUTE,
       title: `Time to start ${plan.name}`,
-      body: `First step at ${words.time(step.at)}: ${
-        describeStep(step, words).title
-      }. Open Trimmings and start cooking.`,
+      body: `First step at ${words.time(step.at)}: ${describeStep(step, words).title}. Open Trimmings and start cooking.`,
     }));
 
   return [...thaws, ...start].map(({ id, at, ...text }) => ({

@@ -35,7 +35,5 @@ export function describeIssue(
   }
   // Our own messages are sentences. The library's are not meant for cooks.
   const isOurs = message.endsWith('.');
-  return `${subject} has ${field} ${quoted(value)}${
-    isOurs ? `. ${message}` : ", which isn't allowed there."
-  }`;
+  return `${subject} has ${field} ${quoted(value)}${isOurs ? `. ${message}` : ", which isn't allowed there."}`;
 }

@@ -10,8 +10,6 @@ export function describeLosses(ledger: Ledger, backup: Backup) {
   return sentences(
     cook && 'You are still cooking. This ends that cook and stops its alerts.',
     names.length > 0 &&
-      `It deletes ${listOf(names)}${
-        syncOn ? ', on your other devices too' : ''
-      }. That can't be undone.`,
+      `It deletes ${listOf(names)}${syncOn ? ', on your other devices too' : ''}. That can't be undone.`,
   );
 }

@@ -20,9 +20,7 @@ export const UNREADABLE_BACKUP = "This backup file can't be read";
 export function checkBackupSize(sizeBytes: number) {
   if (sizeBytes > LIMITS.backupBytes) {
     throw new Refusal(
-      `It is over ${
-        LIMITS.backupBytes / 1024 ** 2
-      } MB, which is larger than any backup.`,
+      `It is over ${LIMITS.backupBytes / 1024 ** 2} MB, which is larger than any backup.`,
     );
   }
 }

@@ -31,11 +31,7 @@ function shortRemoval(
   }
   const { dish } = timed;
   const message = sentences(
-    `${capitalise(theDish(dish))} still ${agree(
-      dish,
-      'needs',
-      'need',
-    )} ${formatMinutes(shortMin)}.`,
+    `${capitalise(theDish(dish))} still ${agree(dish, 'needs', 'need')} ${formatMinutes(shortMin)}.`,
     isMeat(dish) && describeStep({ ...step, isCheck: false }, words).body,
   );
   return [{ kind: 'early', title: 'Out already?', message }];
@@ -76,9 +72,7 @@ export function doneQuestion(
     ? {
         kind: 'early',
         title: 'Serving already?',
-        message: `The plan says ${words.time(
-          earlyServe.at,
-        )}. Serving ends the cook and its alerts.`,
+        message: `The plan says ${words.time(earlyServe.at)}. Serving ends the cook and its alerts.`,
       }
     : null;
 }

@@ -86,10 +86,4 @@ export const describeShortfall = (
   { dish, minutes }: NonNullable<Schedule['shortfall']>,
   words: Wording,
 ) =>
-  `Dinner moves ${formatMinutes(minutes)} later, to ${words.time(
-    words.schedule.serveAt,
-  )}, so that ${theDish(dish)} ${agree(
-    dish,
-    'gets its',
-    'get their',
-  )} full time.`;
+  `Dinner moves ${formatMinutes(minutes)} later, to ${words.time(words.schedule.serveAt)}, so that ${theDish(dish)} ${agree(dish, 'gets its', 'get their')} full time.`;

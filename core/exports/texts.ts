@@ -34,10 +34,7 @@ export function scheduleText(words: Wording) {
   return paragraphs(
     [
       plan.name,
-      `Serving ${formatDayAndTime(
-        schedule.serveAt,
-        display.uses24Hour,
-      )}, for ${count(plan.guests, 'guest')}`,
+      `Serving ${formatDayAndTime(schedule.serveAt, display.uses24Hour)}, for ${count(plan.guests, 'guest')}`,
     ],
     schedule.dishes.map(
       timed => `${words.dish(timed.dish)}: ${describeDish(timed, words)}`,

@@ -1,7 +1,9 @@
 import type { Settings } from '../records/settings';
 
 /** How the cook likes figures shown. */
-export interface Display
-  extends Pick<Settings, 'tempUnit' | 'weightUnit' | 'showGasMark'> {
+export interface Display extends Pick<
+  Settings,
+  'tempUnit' | 'weightUnit' | 'showGasMark'
+> {
   uses24Hour: boolean;
 }

@@ -40,9 +40,7 @@ export function ovenName(oven: number, ovenCount: number) {
 }
 
 export function formatShelves(halfShelves: number) {
-  const amount = `${Math.floor(halfShelves / 2) || ''}${
-    halfShelves % 2 ? '½' : ''
-  }`;
+  const amount = `${Math.floor(halfShelves / 2) || ''}${halfShelves % 2 ? '½' : ''}`;
   return `${amount} ${halfShelves > 2 ? 'shelves' : 'shelf'}`;
 }
 

@@ -10,8 +10,7 @@ import type { WeightUnit } from '../records/settings';
 import { readDecimal } from './numbers';
 
 export type TypedWeight =
-  | { unit: 'kg'; kg: string }
-  | { unit: 'lb'; lb: string; oz: string };
+  { unit: 'kg'; kg: string } | { unit: 'lb'; lb: string; oz: string };
 
 type WeightReading =
   | { weightKg: number; error?: undefined }
@@ -19,10 +18,7 @@ type WeightReading =
 
 const RANGE: Record<WeightUnit, string> = {
   kg: `${LIMITS.weightKg.min} to ${LIMITS.weightKg.max} kg`,
-  lb: `${formatWeight(LIMITS.weightKg.min, 'lb')} to ${formatWeight(
-    LIMITS.weightKg.max,
-    'lb',
-  )}`,
+  lb: `${formatWeight(LIMITS.weightKg.min, 'lb')} to ${formatWeight(LIMITS.weightKg.max, 'lb')}`,
 };
 
 export function showWeight(weightKg: number, unit: WeightUnit): TypedWeight {

@@ -84,9 +84,10 @@ export function preferenceContents({
   ruleOverrides,
 }: Preferences): Contents {
   const values = new Map(
-    ruleOverrides.map(
-      (rule): Keyed => [recordKey('rule', ruleKey(rule)), rule],
-    ),
+    ruleOverrides.map((rule): Keyed => [
+      recordKey('rule', ruleKey(rule)),
+      rule,
+    ]),
   );
   return {
     planId: null,

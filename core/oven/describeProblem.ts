@@ -35,9 +35,7 @@ export function describeProblem(problem: OvenProblem, words: Wording) {
     case 'overfull':
       return {
         title: `Too many trays, ${period}.`,
-        body: `They need ${formatShelves(
-          problem.used,
-        )}, and the ${oven} has ${formatShelves(problem.room)}.`,
+        body: `They need ${formatShelves(problem.used)}, and the ${oven} has ${formatShelves(problem.room)}.`,
       };
     case 'no_time_to_change': {
       const dishes = distinct(
@@ -45,9 +43,7 @@ export function describeProblem(problem: OvenProblem, words: Wording) {
       );
       return {
         title: `A tight change at ${words.time(problem.from)}.`,
-        body: `The ${oven} has no time to reach ${meanTemp} for ${listOf(
-          dishes,
-        )}.`,
+        body: `The ${oven} has no time to reach ${meanTemp} for ${listOf(dishes)}.`,
       };
     }
   }

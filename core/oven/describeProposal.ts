@@ -17,9 +17,7 @@ function describeChange(before: TimedDish, after: TimedDish, words: Wording) {
   const earlierMin = minutesBetween(after.startAt, before.startAt);
   const how = [
     earlierMin !== 0 &&
-      `${formatMinutes(Math.abs(earlierMin))} ${
-        earlierMin > 0 ? 'earlier' : 'later'
-      }`,
+      `${formatMinutes(Math.abs(earlierMin))} ${earlierMin > 0 ? 'earlier' : 'later'}`,
     tempC !== null &&
       tempC !== before.tempC &&
       `at ${words.temp(tempC, dish.appliance)}`,
@@ -81,31 +79,21 @@ export function describeChanges(before: Schedule, words: Wording) {
 export const describeLongWaits = (schedule: Schedule) =>
   waitingTooLong(schedule).map(timed => {
     const { dish } = timed;
-    const wait = `${formatMinutes(dish.waitMin)}${
-      isMeat(dish) ? ' beyond its rest' : ''
-    }`;
-    return `${dish.name} ${agree(dish, 'waits', 'wait')} ${wait}, and ${agree(
-      dish,
-      'keeps',
-      'keep',
-    )} for ${formatMinutes(keepsMin(timed))}.`;
+    const wait = `${formatMinutes(dish.waitMin)}${isMeat(dish) ? ' beyond its rest' : ''}`;
+    return `${dish.name} ${agree(dish, 'waits', 'wait')} ${wait}, and ${agree(dish, 'keeps', 'keep')} for ${formatMinutes(keepsMin(timed))}.`;
   });
 
 export function describeTooSmall(schedule: Schedule) {
   const meats = meatsOutTooLong(schedule).map(theDish);
   return meats.length > 0
-    ? `${capitalise(
-        listOf(meats),
-      )} would be out for over two hours, which isn't safe.`
+    ? `${capitalise(listOf(meats))} would be out for over two hours, which isn't safe.`
     : 'Some dishes would wait for over four hours.';
 }
 
 export const describeRemedy = ({ dish, fitsAirFryer }: Remedy) =>
   fitsAirFryer
     ? `It would help most to move ${theDish(dish)} to the air fryer.`
-    : `It would help most to take ${theDish(
-        dish,
-      )} off this plan and cook ${agree(dish, 'it', 'them')} ahead.`;
+    : `It would help most to take ${theDish(dish)} off this plan and cook ${agree(dish, 'it', 'them')} ahead.`;
 
 export function describeNoFit({ meal, dishes }: Schedule) {
   const room = Math.max(...meal.plan.ovens);
@@ -114,10 +102,6 @@ export function describeNoFit({ meal, dishes }: Schedule) {
       oven !== null && ovenNeeds(dish, recipe.tempC).space > room,
   );
   return tooBig.length > 0
-    ? `There is no room for ${listOf(
-        tooBig.map(timed => theDish(timed.dish)),
-      )} on ${formatShelves(
-        room,
-      )}. Check the plan's ovens, or the room that the dish takes.`
+    ? `There is no room for ${listOf(tooBig.map(timed => theDish(timed.dish)))} on ${formatShelves(room)}. Check the plan's ovens, or the room that the dish takes.`
     : 'It is too late to rearrange the oven. Move a dish to the air fryer, or cook it once the others are out.';
 }

@@ -52,7 +52,7 @@ export function chooseMeat(
   if (meatType === null) {
     return choose(form, { category: 'meat', ...NOT_A_JOINT });
   }
-  const doneness = hasDoneness(meatType) ? dish.doneness ?? 'medium' : null;
+  const doneness = hasDoneness(meatType) ? (dish.doneness ?? 'medium') : null;
   const renamed = (text: string) =>
     dish.meatType
       ? text

@@ -77,10 +77,7 @@ function timeErrors(dish: Dish, overrides: CookingRule[]): FieldErrors<Dish> {
   const longest = LIMITS.manualCookMin.max;
   if (dish.appliance === 'air_fryer' && (dish.manualCookMin ?? 0) > longest) {
     return {
-      manualCookMin: `Enter 1 to ${applianceMinutes(
-        longest,
-        'air_fryer',
-      )} minutes for an air fryer.`,
+      manualCookMin: `Enter 1 to ${applianceMinutes(longest, 'air_fryer')} minutes for an air fryer.`,
     };
   }
   const { cookMin } = recipeOf(dish, overrides);

@@ -26,9 +26,7 @@ function switchedBy({ plan, dishes }: Meal, dish: Dish) {
 export function describeSwitch(meal: Meal, dish: Dish) {
   const others = switchedBy(meal, dish).map(theDish);
   return others.length > 0
-    ? `It is one oven, so this makes it ${dish.appliance} for ${listOf(
-        others,
-      )} too.`
+    ? `It is one oven, so this makes it ${dish.appliance} for ${listOf(others)} too.`
     : undefined;
 }
 

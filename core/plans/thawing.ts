@@ -21,13 +21,7 @@ export const thawTimes = (schedule: Schedule) =>
 export type Thaw = ReturnType<typeof thawTimes>[number];
 
 export const describeThaw = ({ dish, at, hours }: Thaw, uses24Hour: boolean) =>
-  `Move ${theDish(dish)} to the fridge by ${formatDayAndTime(
-    at,
-    uses24Hour,
-  )}. It needs ${hours} hours to thaw.`;
+  `Move ${theDish(dish)} to the fridge by ${formatDayAndTime(at, uses24Hour)}. It needs ${hours} hours to thaw.`;
 
 export const describeMissedThaw = ({ dish, at }: Thaw, uses24Hour: boolean) =>
-  `Unless ${theDish(dish)} was in the fridge by ${formatDayAndTime(
-    at,
-    uses24Hour,
-  )}, it won't thaw there in time. These cooking times are safe only once it is fully thawed.`;
+  `Unless ${theDish(dish)} was in the fridge by ${formatDayAndTime(at, uses24Hour)}, it won't thaw there in time. These cooking times are safe only once it is fully thawed.`;

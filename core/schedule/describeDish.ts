@@ -23,9 +23,7 @@ export function describeDish(
       : '';
   return dotted(
     oven !== null && hasTwoOvens
-      ? `${capitalise(words.oven(oven))}${
-          dish.appliance === 'fan' ? ', fan' : ''
-        }`
+      ? `${capitalise(words.oven(oven))}${dish.appliance === 'fan' ? ', fan' : ''}`
       : APPLIANCE_LABELS[dish.appliance],
     tempC !== null && `${words.temp(tempC, dish.appliance)}${thenHotter}`,
     formatMinutes(cookMin),
@@ -49,9 +47,7 @@ export const describeRule = (
   { minPer500g, extraMin }: CookingRule,
   unit: WeightUnit,
 ) =>
-  `${minPer500g} min per ${RULE_WEIGHT[unit]}${
-    extraMin ? `, plus ${extraMin}` : ''
-  }`;
+  `${minPer500g} min per ${RULE_WEIGHT[unit]}${extraMin ? `, plus ${extraMin}` : ''}`;
 
 const rounding = (exact: number, rounded: number) =>
   exact === rounded ? `${exact} min` : `${exact} min, rounded to ${rounded}`;
@@ -66,13 +62,8 @@ function baseWorking(dish: Dish, overrides: CookingRule[], unit: WeightUnit) {
     overrides,
   );
   return isAirFried
-    ? `${describeRule(rule, unit)}. An air fryer takes 80% of that: ${rounding(
-        inAppliance,
-        rounded,
-      )}.`
-    : `${describeRule(rule, unit)}${
-        byWeight === inOven ? '' : `: ${rounding(byWeight, inOven)}`
-      }.`;
+    ? `${describeRule(rule, unit)}. An air fryer takes 80% of that: ${rounding(inAppliance, rounded)}.`
+    : `${describeRule(rule, unit)}${byWeight === inOven ? '' : `: ${rounding(byWeight, inOven)}`}.`;
 }
 
 /** How a dish's time was worked out. */
@@ -91,9 +82,7 @@ export function describeWorking(
     dish.extraMin > 0 && `Includes ${dish.extraMin} min extra.`,
     tempC !== null &&
       (tempC !== ownDialC || ridesTurnUp) &&
-      `Adjusted from ${recipe.cookMin} min at ${words.temp(
-        ownDialC,
-      )} to share the oven.`,
+      `Adjusted from ${recipe.cookMin} min at ${words.temp(ownDialC)} to share the oven.`,
     ridesTurnUp &&
       turnUp &&
       `Up to ${words.temp(turnUp.tempC)} at ${words.time(turnUp.at)}.`,

@@ -36,9 +36,7 @@ function thermometerAdvice(
   );
   const rest =
     restMin > 0 ? `, then cover and rest for ${formatMinutes(restMin)}` : '';
-  return `Check for ${
-    isLowest ? 'at least ' : ''
-  }${degrees}°${tempUnit} in the middle${rest}.`;
+  return `Check for ${isLowest ? 'at least ' : ''}${degrees}°${tempUnit} in the middle${rest}.`;
 }
 
 function describeOvenStep(
@@ -111,11 +109,7 @@ function describeRemoval(
   const advice = isMeat(dish)
     ? thermometerAdvice(timed, at, words)
     : `Take ${out} and keep warm.`;
-  const hasHad = `${agree(
-    dish,
-    'It has had its',
-    'They have had their',
-  )} ${formatMinutes(cookMin)}.`;
+  const hasHad = `${agree(dish, 'It has had its', 'They have had their')} ${formatMinutes(cookMin)}.`;
   return isCheck
     ? { title: `Check ${theDish(dish)}`, body: sentences(hasHad, advice) }
     : { title: `${dish.name} ${out}`, body: advice };
@@ -165,9 +159,7 @@ export function describeStep(step: ScheduledStep, words: Wording): StepText {
     case 'remove_rest':
       return describeRemoval(step, timed, words);
     case 'custom': {
-      const starts = `, ${timed.tempC === null ? 'on' : 'in'} at ${words.time(
-        timed.startAt,
-      )}`;
+      const starts = `, ${timed.tempC === null ? 'on' : 'in'} at ${words.time(timed.startAt)}`;
       return {
         title: step.text ?? dish.name,
         body: `For ${theDish(dish)}${step.at < timed.startAt ? starts : ''}.`,

@@ -40,16 +40,14 @@ export const blankItem = (id: string, planId: string): ShoppingItem => ({
 function gather({ plan, dishes }: Meal, unit: WeightUnit): Gathered[] {
   const wholeDishes = dishes
     .filter(dish => isJoint(dish) || dish.ingredients.length === 0)
-    .map(
-      (dish): Gathered => ({
-        key: dishLineKey(dish),
-        aisle: isMeat(dish) ? 'Meat' : 'Everything else',
-        text: dish.name,
-        quantity: isJoint(dish)
-          ? formatWeight(dish.weightKg, unit)
-          : `for ${plan.guests}`,
-      }),
-    );
+    .map((dish): Gathered => ({
+      key: dishLineKey(dish),
+      aisle: isMeat(dish) ? 'Meat' : 'Everything else',
+      text: dish.name,
+      quantity: isJoint(dish)
+        ? formatWeight(dish.weightKg, unit)
+        : `for ${plan.guests}`,
+    }));
   const uses = groupBy(
     dishes.flatMap(dish => dish.ingredients),
     ingredientLineKey,
@@ -91,15 +89,13 @@ export function shoppingList(meal: Meal, unit: WeightUnit) {
   });
   const additions = shoppingItems
     .filter(item => item.ingredient === null)
-    .map(
-      (item): ShoppingLine => ({
-        aisle: 'Everything else',
-        text: item.text,
-        quantity: item.quantity,
-        item,
-        gathered: null,
-      }),
-    )
+    .map((item): ShoppingLine => ({
+      aisle: 'Everything else',
+      text: item.text,
+      quantity: item.quantity,
+      item,
+      gathered: null,
+    }))
     .sort((a, b) => a.text.localeCompare(b.text));
 
   const lines = [...fromDishes, ...additions].filter(

@@ -10,9 +10,7 @@ const GOAL = 1.2;
 const NEVER_SHIPPED = ['dev', 'test'];
 
 // The package has no `bin` entry. React Native's own builds use these paths.
-const HERMESC = `node_modules/hermes-compiler/hermesc/${
-  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
-}/hermesc`;
+const HERMESC = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 function makeBundle(platform: string) {
   const bundle = `${OUTPUT}/${platform}/index.bundle`;
@@ -79,9 +77,7 @@ for (const platform of ['ios', 'android']) {
   const megabytes = bytecodeMegabytes(bundle);
   console.log(
     `${platform}: ${megabytes.toFixed(2)} MB of bytecode, ` +
-      `${(megabytes / BARE_STACK_MB).toFixed(
-        2,
-      )}× the bare stack's ${BARE_STACK_MB} MB ` +
+      `${(megabytes / BARE_STACK_MB).toFixed(2)}× the bare stack's ${BARE_STACK_MB} MB ` +
       `(goal: at most ${GOAL}×)`,
   );
 }

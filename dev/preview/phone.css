@@ -85,6 +85,8 @@ input:not([type='date'], [type='checkbox']),
   }
   #phone {
     padding: 20px 0 8px;
-    box-shadow: 0 0 0 1px var(--color-divider), 0 12px 40px #0003;
+    box-shadow:
+      0 0 0 1px var(--color-divider),
+      0 12px 40px #0003;
   }
 }

@@ -52,10 +52,7 @@ export default function CookingNow() {
             <View className="h-2 rounded-full bg-well">
               <View
                 style={{
-                  width: `${clamp(
-                    (100 * (now - startAt)) / (readyAt - startAt),
-                    { min: 3, max: 100 },
-                  )}%`,
+                  width: `${clamp((100 * (now - startAt)) / (readyAt - startAt), { min: 3, max: 100 })}%`,
                 }}
                 className="h-2 rounded-full bg-accent"
               />

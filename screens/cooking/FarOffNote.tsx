@@ -25,10 +25,7 @@ export default function FarOffNote() {
       title={`This dinner is on ${formatDay(schedule.serveAt)}.`}
       actions={[
         {
-          label: `Cook it now, for ${planClock(
-            now,
-            words.display.uses24Hour,
-          )(earliest)}`,
+          label: `Cook it now, for ${planClock(now, words.display.uses24Hour)(earliest)}`,
           onPress: () => setServingTime(earliest),
         },
       ]}

@@ -35,9 +35,7 @@ export default function Finish() {
           glyph={PartyPopper}
           tint="good"
           title="Dinner is served"
-          message={`${
-            wasOnTime ? 'Right on time.' : 'Worth the wait.'
-          } Turn everything off, sit down, and let someone else wash up.`}
+          message={`${wasOnTime ? 'Right on time.' : 'Worth the wait.'} Turn everything off, sit down, and let someone else wash up.`}
         >
           <Card className="mt-3 w-full p-4">
             <Figures

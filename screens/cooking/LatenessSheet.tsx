@@ -31,9 +31,7 @@ export default function LatenessSheet({ onClose }: Closable) {
           inputMode="numeric"
           value={typed}
           error={errors.minutes}
-          hint={`Dinner will be at ${words.time(
-            schedule.serveAt + lateMin * MINUTE,
-          )}.`}
+          hint={`Dinner will be at ${words.time(schedule.serveAt + lateMin * MINUTE)}.`}
           onChangeText={setTyped}
           onSubmitEditing={submit}
         />

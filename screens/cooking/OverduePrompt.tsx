@@ -25,9 +25,7 @@ export default function OverduePrompt() {
       tint="warning"
       icon={Clock}
       title={`Shift the schedule by ${OVERDUE_MIN} min?`}
-      body={`“${describeStep(step, words).title}” was due at ${words.time(
-        step.at,
-      )}.`}
+      body={`“${describeStep(step, words).title}” was due at ${words.time(step.at)}.`}
       actions={[...shifts, { label: 'No', onPress: keepTimes }]}
     />
   );

@@ -61,10 +61,7 @@ export function useStartCooking() {
         title="The first step has passed"
         message="Starting now, dinner can't be ready at the planned time. Move it later?"
         confirm={{
-          label: `Serve at ${planClock(
-            clock.now(),
-            words.display.uses24Hour,
-          )(earliest())}`,
+          label: `Serve at ${planClock(clock.now(), words.display.uses24Hour)(earliest())}`,
           onPress: () => begin(earliest()),
         }}
         otherwise={{ label: "I've already started", onPress: begin }}

@@ -14,9 +14,7 @@ export default function TurkeyAdvice({ form }: DishFormProps) {
         tint="info"
         icon={Info}
         title="A big bird."
-        body={`From ${words.weight(
-          BIG_TURKEY.fromKg,
-        )}, British Turkey advises ${BIG_TURKEY.extraMin} minutes more.`}
+        body={`From ${words.weight(BIG_TURKEY.fromKg)}, British Turkey advises ${BIG_TURKEY.extraMin} minutes more.`}
         actions={[
           {
             label: `Add ${moreMin} min`,

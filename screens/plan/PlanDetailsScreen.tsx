@@ -28,9 +28,7 @@ export default function PlanDetailsScreen({
 
   const changes = resized.map(
     ({ fromKg, joint }) =>
-      `${theDish(joint)} from ${words.weight(fromKg)} to ${words.weight(
-        joint.weightKg,
-      )}`,
+      `${theDish(joint)} from ${words.weight(fromKg)} to ${words.weight(joint.weightKg)}`,
   );
 
   return (
@@ -44,9 +42,7 @@ export default function PlanDetailsScreen({
       {resized.length > 0 && (
         <ConfirmSheet
           title={`Resize for ${count(plan.guests, 'guest')}?`}
-          message={`That changes ${listOf(
-            changes,
-          )}. If you have bought it already, keep its real weight.`}
+          message={`That changes ${listOf(changes)}. If you have bought it already, keep its real weight.`}
           confirm={{
             label: 'Resize',
             onPress: () => edits.saveDishes(resized.map(({ joint }) => joint)),

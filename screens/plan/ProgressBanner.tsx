@@ -28,9 +28,7 @@ export default function ProgressBanner() {
         icon={Info}
         title={isCooking ? 'Cooking now.' : whenNotCooking}
         body={sentences(
-          `${schedule.steps.filter(isClosed).length} of ${
-            schedule.steps.length
-          } steps ticked off.`,
+          `${schedule.steps.filter(isClosed).length} of ${schedule.steps.length} steps ticked off.`,
           plan.lateOffsetMin > 0 &&
             `${formatMinutes(plan.lateOffsetMin)} later than planned.`,
         )}

@@ -22,9 +22,7 @@ export default function Reminders() {
       <RowGroup>
         <SwitchRow
           title="Remind me"
-          detail={`${
-            thawTimes(schedule).length > 0 ? 'To thaw, and ' : ''
-          }${START_NOTICE_MIN} min before the first step`}
+          detail={`${thawTimes(schedule).length > 0 ? 'To thaw, and ' : ''}${START_NOTICE_MIN} min before the first step`}
           leading={<IconTile glyph={Bell} tint="warning" />}
           value={plan.remind}
           onChange={setReminders}

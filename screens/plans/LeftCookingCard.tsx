@@ -45,9 +45,7 @@ export default function LeftCookingCard({ onMenu }: LeftCookingCardProps) {
       <View className="flex-row flex-wrap items-center gap-3 pr-4">
         <AppText tone="on-strong" className="shrink grow basis-field">
           {next &&
-            `Next, at ${words.time(next.at)}: ${
-              describeStep(next, words).title
-            }`}
+            `Next, at ${words.time(next.at)}: ${describeStep(next, words).title}`}
         </AppText>
         <Button
           variant="onAccent"

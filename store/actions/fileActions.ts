@@ -38,9 +38,7 @@ export const backUp =
       },
       selectDevice(state).syncOn === true,
     );
-    const name = `trimmings-backup-${dayjs(clock.now()).format(
-      'YYYY-MM-DD',
-    )}.json`;
+    const name = `trimmings-backup-${dayjs(clock.now()).format('YYYY-MM-DD')}.json`;
     return dispatch(
       share(sharer =>
         sharer.shareFile({ name, mimeType: 'application/json', content }),
