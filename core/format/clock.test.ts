@@ -5,7 +5,7 @@ import { formatCountdown, formatMinutes, formatTime } from './clock';
 test('follows a phone set to 12 hours', () => {
   expect(
     ['00:05', '12:00', '17:45'].map(time => formatTime(at(time), false)),
-  ).toEqual(['12:05 am', '12:00 pm', '5:45 pm']);
+  ).toEqual(['12:05am', '12:00pm', '5:45pm']);
 });
 
 test('the picker opens 17:58 at 18:00', () => {

@@ -4,14 +4,14 @@ import { HOUR, SECOND } from '../time';
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export const formatTime = (at: number, uses24Hour: boolean) =>
-  dayjs(at).format(uses24Hour ? 'HH:mm' : 'h:mm a');
+  dayjs(at).format(uses24Hour ? 'HH:mm' : 'h:mma');
 
-/** Short enough for an axis: "5 pm", then "5:30". */
+/** Short enough for an axis: "5pm", then "5:30". */
 export function formatTick(at: number, uses24Hour: boolean) {
   const time = dayjs(at);
   return uses24Hour
     ? formatTime(at, true)
-    : time.format(time.minute() === 0 ? 'h a' : 'h:mm');
+    : time.format(time.minute() === 0 ? 'ha' : 'h:mm');
 }
 
 export const formatDay = (at: number) => dayjs(at).format('ddd D MMM');

@@ -16,7 +16,7 @@ test.each([
   [
     CHICKEN,
     { tempUnit: 'F', uses24Hour: false },
-    'Chicken in / 375°F for 80 min. Out at 5:45 pm.',
+    'Chicken in / 375°F for 80 min. Out at 5:45pm.',
   ],
   [
     CHICKEN,

@@ -17,9 +17,9 @@ export function useLeaveGuard() {
   const hasLeft = useIsFocused() && !isCooking && plan.status !== 'finished';
   useEffect(() => {
     if (hasLeft) {
-      navigation.goBack();
+      navigation.popTo('Plan', { planId: plan.id });
     }
-  }, [hasLeft, navigation]);
+  }, [hasLeft, navigation, plan.id]);
 
   return (
     isAsking && (

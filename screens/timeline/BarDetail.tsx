@@ -6,7 +6,7 @@ import FittedLabel from './FittedLabel';
 import Mark from './Mark';
 import { labelsOf, lookOf } from './segmentLooks';
 
-const ROOM_FOR = { label: 56, mark: 16 };
+const ROOM_FOR = { label: 56, mark: 8 };
 
 /** The words and marks on a dish's bar. */
 export default function BarDetail({

@@ -16,8 +16,8 @@ test('speaks each step once as it falls due, in words that read aloud', async ()
     await phone.moveTo(time);
   }
   expect(heard(phone)).toEqual([
-    'Preheat the oven to 190 degrees. For the chicken at 4:25 pm.',
-    'Chicken in. 190 degrees for 80 minutes. Out at 5:45 pm.',
+    'Preheat the oven to 190 degrees. For the chicken at 4:25pm.',
+    'Chicken in. 190 degrees for 80 minutes. Out at 5:45pm.',
   ]);
 });
 

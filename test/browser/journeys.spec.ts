@@ -68,7 +68,7 @@ test.describe('in Los Angeles', () => {
     await app.tap('Save dish');
     await app.sees(
       'Serve · Thu 25 Nov',
-      '5:00 pm',
+      '5:00pm',
       'Turkey, 16 lb 4 oz',
       'Oven · 375°F · 4 h',
       'to the fridge by Sun 21 Nov',
