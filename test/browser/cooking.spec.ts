@@ -38,6 +38,7 @@ test('a late start is asked about, then prompted for, and an early removal is qu
   await app.tap('No', 'Done', 'Just now');
   await app.sees('Dinner at 18:10', 'so that the chicken gets its full time');
 
+  await app.moveTo('16:35:10');
   await app.tap('Skip', 'Done');
   await app.sees('The chicken still needs 80 min.');
   await app.tap('Not yet', 'Undo Skip');

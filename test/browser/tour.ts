@@ -89,7 +89,7 @@ export async function tour(app, look) {
   await app.moveTo('17:40');
   await visit('ready check');
   await visit('leaving', 'Stop cooking');
-  await visit('left cooking', 'Leave', 'Back', 'Back');
+  await visit('left cooking', 'Leave', 'Back');
   await app.moveTo('18:15');
   await app.tap('Resume', 'All steps');
   while (!(await app.control(/Serve dinner/).isVisible())) {
