@@ -4,6 +4,10 @@ import App from '../App';
 import { HANDOVER_MS } from '../components/useTurnToShow';
 import { Phone, settled } from './phone';
 
+jest.useFakeTimers({
+  doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+});
+
 const TypedPicker = ({ value, onChange }) => (
   <TextInput
     aria-label="Date and time"
@@ -50,9 +54,7 @@ export async function tap(...names) {
       (labelled.length > 0 ? labelled : screen.getAllByText(name)).at(-1),
     );
     await act(settled);
-    if (screen.UNSAFE_queryByProps({ visible: false, transparent: true })) {
-      await act(() => new Promise(resolve => setTimeout(resolve, HANDOVER_MS)));
-    }
+    await act(() => jest.advanceTimersByTimeAsync(HANDOVER_MS));
   }
 }
 

@@ -9,11 +9,7 @@ test('shows that it is working, and Cancel changes nothing', async () => {
   const before = phone.meals;
   fireEvent.press(screen.getByText('Sort out my oven'));
   sees('Fitting it all in…');
-  await screen.findByText(
-    'Roast potatoes go in the second oven.',
-    {},
-    { timeout: 10000 },
-  );
+  await screen.findByText('Roast potatoes go in the second oven.');
   await tap('Cancel');
   expect(phone.meals).toEqual(before);
 });
@@ -21,11 +17,7 @@ test('shows that it is working, and Cancel changes nothing', async () => {
 test('never offers to leave meat out for over two hours', async () => {
   await renderPlan(mealOf(['turkey', 'goose'], { guests: 8 }));
   await tap('Sort out my oven');
-  await screen.findByText(
-    /^It would help most to take the/,
-    {},
-    { timeout: 10000 },
-  );
+  await screen.findByText(/^It would help most to take the/);
   sees('The oven is too small for this menu.');
   seesNo('Apply');
 });

@@ -70,7 +70,7 @@ test('Replace all asks first while a cook is under way', async () => {
     readText: async () => writeBackup(backupOf(phone.meals), false),
   });
   await tap('Settings', 'Restore');
-  await screen.findByText('Restore this backup?', {}, { timeout: 10000 });
+  await screen.findByText('Restore this backup?');
   await tap('Replace all');
   sees(/^You are still cooking/);
   expect(phone.alerts).toHaveLength(4);
