@@ -81,3 +81,16 @@ test.each([
     `${title} /`,
   );
 });
+
+test.each([
+  [
+    'roastPotatoes',
+    'Parboil the potatoes / For the roast potatoes. In at 17:10.',
+  ],
+  ['parsnips', 'Turn the parsnips / Out at 18:00.'],
+])(
+  'an own step of %s names its dish once, and says what is next',
+  (dish, text) => {
+    expect(textOf('custom', dish)).toBe(text);
+  },
+);

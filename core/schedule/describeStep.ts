@@ -1,10 +1,9 @@
-import { COOKED_THROUGH, CORE_TEMP_BY_DONENESS, MEATS } from '../data/meats';
 import { formatMinutes } from '../format/clock';
 import { APPLIANCE_LABELS } from '../format/labels';
 import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
 import { isMeat } from '../records/dish';
-import { minutesBetween } from '../time';
 import { dueOutAt, isUnderFoil } from './dishSteps';
+import { thermometerAdvice } from './thermometerAdvice';
 import type { ScheduledStep, TimedDish } from './types';
 import type { Wording } from './wording';
 
@@ -14,30 +13,8 @@ interface StepText {
   body: string;
 }
 
-/** The USDA's lowest figure is safe only with this much rest. */
-const USDA_LOWEST = { degrees: 145, restMin: 3 };
-
 const theDishes = (dishes: TimedDish[]) =>
   listOf(dishes.map(timed => theDish(timed.dish)));
-
-function thermometerAdvice(
-  { dish }: TimedDish,
-  outAt: number,
-  { schedule, display: { tempUnit } }: Wording,
-) {
-  const byMeat = dish.meatType ? MEATS[dish.meatType].coreTemp : COOKED_THROUGH;
-  const degrees = (byMeat ?? CORE_TEMP_BY_DONENESS[dish.doneness ?? 'medium'])[
-    tempUnit
-  ];
-  const isLowest = degrees === USDA_LOWEST.degrees;
-  const restMin = Math.max(
-    Math.round(minutesBetween(outAt, schedule.serveAt)),
-    isLowest ? USDA_LOWEST.restMin : 0,
-  );
-  const rest =
-    restMin > 0 ? `, then cover and rest for ${formatMinutes(restMin)}` : '';
-  return `Check for ${isLowest ? 'at least ' : ''}${degrees}°${tempUnit} in the middle${rest}.`;
-}
 
 function describeOvenStep(
   { tempC, ovenChange }: ScheduledStep,
@@ -115,6 +92,32 @@ function describeRemoval(
     : { title: `${dish.name} ${out}`, body: advice };
 }
 
+function whatComesNext(at: number, timed: TimedDish, words: Wording) {
+  const [starts, ends] = timed.tempC === null ? ['On', 'Off'] : ['In', 'Out'];
+  if (at < timed.startAt) {
+    return `${starts} at ${words.time(timed.startAt)}.`;
+  }
+  return at < dueOutAt(timed)
+    ? `${ends} at ${words.time(dueOutAt(timed))}.`
+    : `Dinner is at ${words.time(words.schedule.serveAt)}.`;
+}
+
+function describeOwnStep(
+  { text, at }: ScheduledStep,
+  timed: TimedDish,
+  words: Wording,
+): StepText {
+  const title = text ?? timed.dish.name;
+  const namesDish = title.toLowerCase().includes(timed.dish.name.toLowerCase());
+  return {
+    title,
+    body: sentences(
+      !namesDish && `For ${theDish(timed.dish)}.`,
+      whatComesNext(at, timed, words),
+    ),
+  };
+}
+
 function describeServing({ schedule }: Wording): StepText {
   const stillCooking = schedule.dishes.filter(
     timed =>
@@ -158,12 +161,7 @@ export function describeStep(step: ScheduledStep, words: Wording): StepText {
       };
     case 'remove_rest':
       return describeRemoval(step, timed, words);
-    case 'custom': {
-      const starts = `, ${timed.tempC === null ? 'on' : 'in'} at ${words.time(timed.startAt)}`;
-      return {
-        title: step.text ?? dish.name,
-        body: `For ${theDish(dish)}${step.at < timed.startAt ? starts : ''}.`,
-      };
-    }
+    case 'custom':
+      return describeOwnStep(step, timed, words);
   }
 }
