@@ -1,7 +1,7 @@
 import { catchUp } from '../core/cooking/lateness';
 import { startOver } from '../core/cooking/status';
 import { reopen, SNOOZE_MIN, type DoneWhen } from '../core/cooking/stepActions';
-import { listOf, theDish } from '../core/format/words';
+import { theDishesOf } from '../core/schedule/dishNames';
 import type { ScheduledStep } from '../core/schedule/types';
 import {
   completeSteps,
@@ -33,13 +33,11 @@ export function useCooking() {
       dispatch(completeSteps(idsOf(steps), when)),
     skip(steps: ScheduledStep[]) {
       dispatch(skipSteps(idsOf(steps)));
-      const leftOut = steps.flatMap(({ kind, timed }) =>
-        kind === 'start_cook' && timed ? theDish(timed.dish) : [],
-      );
+      const leftOut = steps.filter(step => step.kind === 'start_cook');
       if (leftOut.length > 0) {
         dispatch(
           noticeChanged({
-            text: `No more calls for ${listOf(leftOut)}.`,
+            text: `No more calls for ${theDishesOf(leftOut)}.`,
             offersUndo: true,
           }),
         );

@@ -17,7 +17,7 @@ import { useServices } from './useServices';
 export interface Proposal {
   /** The schedule that it was worked out from. */
   basis: Schedule;
-  /** Null if some dish fits no oven. */
+  /** Null if the oven can't be sorted. */
   sorted: SortedMeal | null;
   remedy: Remedy | null | 'looking';
 }

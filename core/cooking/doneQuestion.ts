@@ -1,7 +1,8 @@
 import { formatMinutes } from '../format/clock';
-import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
+import { agree, capitalise, sentences, theDish } from '../format/words';
 import { isMeat } from '../records/dish';
 import { describeStep } from '../schedule/describeStep';
+import { theDishesOf } from '../schedule/dishNames';
 import type { ScheduledStep } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
 import { minutesOff } from './stepActions';
@@ -12,9 +13,6 @@ export interface DoneQuestion {
   title: string;
   message: string;
 }
-
-const dishesOf = (steps: ScheduledStep[]) =>
-  listOf(steps.flatMap(({ timed }) => (timed ? theDish(timed.dish) : [])));
 
 function shortRemoval(
   step: ScheduledStep,
@@ -59,12 +57,12 @@ export function doneQuestion(
     return offStarts[0].at < now
       ? {
           kind: 'late',
-          title: `When did ${dishesOf(offStarts)} start?`,
+          title: `When did ${theDishesOf(offStarts)} start?`,
           message: `${due} If it was just now, the rest moves to give the full cooking time.`,
         }
       : {
           kind: 'early',
-          title: `Started ${dishesOf(offStarts)} already?`,
+          title: `Started ${theDishesOf(offStarts)} already?`,
           message: `${due} The cooking time would count from now.`,
         };
   }

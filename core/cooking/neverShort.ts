@@ -35,9 +35,10 @@ function giveUpWait(
 ) {
   const dish = schedule.meal.dishes[index];
   const shortMin = shortfallOf(schedule, index);
-  if (!dish || shortMin <= 0) {
+  if (!dish || dish.waitMin === 0 || shortMin <= 0) {
     return schedule;
   }
+  const troubleBefore = timeInTrouble(schedule);
   const mostMin = roundUpTo(Math.min(dish.waitMin, shortMin), STEP_MIN);
   for (const givenMin of range(STEP_MIN, mostMin, STEP_MIN).reverse()) {
     const waitMin = Math.max(0, dish.waitMin - givenMin);
@@ -46,7 +47,7 @@ function giveUpWait(
       overrides,
     );
     if (
-      timeInTrouble(tried) <= timeInTrouble(schedule) &&
+      timeInTrouble(tried) <= troubleBefore &&
       turnUpLead(tried) === turnUpLead(schedule)
     ) {
       return tried;

@@ -4,12 +4,12 @@ import { formatShelves } from '../format/labels';
 import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
 import { isMeat } from '../records/dish';
 import { describeStep } from '../schedule/describeStep';
+import { theDishes } from '../schedule/dishNames';
 import type { Schedule, TimedDish } from '../schedule/types';
 import type { Wording } from '../schedule/wording';
 import { minutesBetween } from '../time';
-import { ovenNeeds } from './needs';
 import { meatsOutTooLong } from './outTooLong';
-import { keepsMin, waitingTooLong, type Remedy } from './remedy';
+import { waitingTooLong, type Remedy } from './remedy';
 
 /** "Roast potatoes go in 5 min earlier, at 190°C" */
 function describeChange(before: TimedDish, after: TimedDish, words: Wording) {
@@ -77,10 +77,9 @@ export function describeChanges(before: Schedule, words: Wording) {
 }
 
 export const describeLongWaits = (schedule: Schedule) =>
-  waitingTooLong(schedule).map(timed => {
-    const { dish } = timed;
+  waitingTooLong(schedule).map(({ dish, needs }) => {
     const wait = `${formatMinutes(dish.waitMin)}${isMeat(dish) ? ' beyond its rest' : ''}`;
-    return `${dish.name} ${agree(dish, 'waits', 'wait')} ${wait}, and ${agree(dish, 'keeps', 'keep')} for ${formatMinutes(keepsMin(timed))}.`;
+    return `${dish.name} ${agree(dish, 'waits', 'wait')} ${wait}, and ${agree(dish, 'keeps', 'keep')} for ${formatMinutes(needs.maxWaitMin)}.`;
   });
 
 export function describeTooSmall(schedule: Schedule) {
@@ -98,10 +97,9 @@ export const describeRemedy = ({ dish, fitsAirFryer }: Remedy) =>
 export function describeNoFit({ meal, dishes }: Schedule) {
   const room = Math.max(...meal.plan.ovens);
   const tooBig = dishes.filter(
-    ({ dish, recipe, oven }) =>
-      oven !== null && ovenNeeds(dish, recipe.tempC).space > room,
+    ({ needs, oven }) => oven !== null && needs.space > room,
   );
   return tooBig.length > 0
-    ? `There is no room for ${listOf(tooBig.map(timed => theDish(timed.dish)))} on ${formatShelves(room)}. Check the plan's ovens, or the room that the dish takes.`
+    ? `There is no room for ${theDishes(tooBig)} on ${formatShelves(room)}. Check the plan's ovens, or the room that the dish takes.`
     : 'It is too late to rearrange the oven. Move a dish to the air fryer, or cook it once the others are out.';
 }

@@ -23,6 +23,8 @@ export function ovenNeeds(dish: Dish, ownTempC: number) {
   };
 }
 
+export type OvenNeeds = ReturnType<typeof ovenNeeds>;
+
 /** Sync can leave a dish in a second oven that another device took away. */
 export const ovenOf = (dish: Dish, plan: Plan) =>
   isOven(dish.appliance) ? Math.min(dish.oven, plan.ovens.length - 1) : null;

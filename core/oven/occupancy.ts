@@ -1,6 +1,5 @@
 import { distinct } from '../collections';
 import type { Period, Schedule } from '../schedule/types';
-import { ovenNeeds } from './needs';
 import { spellsOf, type Spell } from './spells';
 
 /** A period in which an oven's contents don't change. */
@@ -13,9 +12,6 @@ export interface Stretch extends Period {
   used: number;
   room: number;
 }
-
-const spaceOf = ({ timed }: Spell) =>
-  ovenNeeds(timed.dish, timed.recipe.tempC).space;
 
 /** For each oven, the stretches in which it has food in it. */
 export function occupancy({ meal, dishes, turnUp }: Schedule): Stretch[][] {
@@ -38,7 +34,10 @@ export function occupancy({ meal, dishes, turnUp }: Schedule): Stretch[][] {
       const tempsC = distinct(spells.map(spell => spell.tempC)).sort(
         (a, b) => a - b,
       );
-      const used = spells.reduce((sum, spell) => sum + spaceOf(spell), 0);
+      const used = spells.reduce(
+        (sum, spell) => sum + spell.timed.needs.space,
+        0,
+      );
       return { oven, from, to, spells, tempsC, used, room };
     });
   });

@@ -3,7 +3,6 @@ import type { CookingRule } from '../records/cookingRule';
 import { dishSchema, isMeat, type Dish } from '../records/dish';
 import type { Meal } from '../records/meal';
 import type { Schedule, TimedDish } from '../schedule/types';
-import { ovenNeeds } from './needs';
 import { QUICK_STEPS } from './planner/planOvens';
 import { sortOven } from './sortOven';
 
@@ -27,19 +26,16 @@ const IN_AIR_FRYER = {
 export const moveToAirFryer = (meal: Meal, dishId: string) =>
   changeDish(meal, dishId, IN_AIR_FRYER);
 
-export const keepsMin = ({ dish, recipe }: TimedDish) =>
-  ovenNeeds(dish, recipe.tempC).maxWaitMin;
-
 export const waitingTooLong = ({ dishes }: Schedule) =>
   dishes.filter(
     timed =>
       timed.oven !== null &&
       timed.stage !== 'out' &&
-      timed.dish.waitMin > keepsMin(timed),
+      timed.dish.waitMin > timed.needs.maxWaitMin,
   );
 
-const ovenShare = ({ dish, recipe }: TimedDish) =>
-  ovenNeeds(dish, recipe.tempC).space * recipe.cookMin;
+const ovenShare = ({ needs, recipe }: TimedDish) =>
+  needs.space * recipe.cookMin;
 
 /** Tries the menu without each dish but its main meat. It yields between tries, so that a screen can draw. */
 export function* findRemedy(

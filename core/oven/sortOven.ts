@@ -3,13 +3,11 @@ import type { CookingRule } from '../records/cookingRule';
 import { isMeat, isOven, type Dish } from '../records/dish';
 import { LIMITS } from '../records/limits';
 import type { Meal } from '../records/meal';
-import { dialOffset } from '../schedule/appliances';
+import { conventionalTemp } from '../schedule/appliances';
 import { buildSchedule } from '../schedule/buildSchedule';
 import { restMinOf } from '../schedule/cookTime';
-import { doneAt, progressOf } from '../schedule/progress';
 import type { Schedule, TimedDish } from '../schedule/types';
 import { minutesBetween, startOfMinute } from '../time';
-import { ovenNeeds } from './needs';
 import { meatsOutTooLong } from './outTooLong';
 import { planOvens } from './planner/planOvens';
 import type { OvenDish } from './planner/types';
@@ -23,19 +21,19 @@ export interface SortedMeal {
 }
 
 function toOvenDish(
-  { dish, recipe, stage, oven, tempC, startAt }: TimedDish,
+  { dish, recipe, needs, stage, oven, tempC, startAt }: TimedDish,
   serveAt: number,
 ): OvenDish {
   const isIn = stage === 'in' && oven !== null && tempC !== null;
   return {
     ...recipe,
-    ...ovenNeeds(dish, recipe.tempC),
+    ...needs,
     isMeat: isMeat(dish),
     restMin: restMinOf(dish),
     ...(isIn && {
       alreadyIn: {
         oven,
-        tempC: tempC + dialOffset(dish.appliance),
+        tempC: conventionalTemp(tempC, dish.appliance),
         startMin: Math.floor(minutesBetween(startAt, serveAt)),
       },
     }),
@@ -69,7 +67,7 @@ export function sortOven(
 ): SortedMeal | null {
   const { serveAt, shortfall, dishes, turnUp } = buildSchedule(meal, overrides);
   // The planner takes an oven to be at the temperature that its dishes went in at.
-  if (turnUp && doneAt(progressOf(meal.steps), turnUp.stepId) !== null) {
+  if (turnUp?.isDone) {
     return null;
   }
   const toPlace = dishes.filter(

@@ -1,7 +1,8 @@
 import { formatMinutes } from '../format/clock';
 import { APPLIANCE_LABELS } from '../format/labels';
-import { agree, capitalise, listOf, sentences, theDish } from '../format/words';
+import { agree, capitalise, sentences, theDish } from '../format/words';
 import { isMeat } from '../records/dish';
+import { theDishes } from './dishNames';
 import { dueOutAt, isUnderFoil } from './dishSteps';
 import { thermometerAdvice } from './thermometerAdvice';
 import type { ScheduledStep, TimedDish } from './types';
@@ -12,9 +13,6 @@ interface StepText {
   title: string;
   body: string;
 }
-
-const theDishes = (dishes: TimedDish[]) =>
-  listOf(dishes.map(timed => theDish(timed.dish)));
 
 function describeOvenStep(
   { tempC, ovenChange }: ScheduledStep,

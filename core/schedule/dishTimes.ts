@@ -6,7 +6,7 @@ import type { Meal } from '../records/meal';
 import type { Plan } from '../records/plan';
 import { stepId, type StepKind } from '../records/step';
 import { MINUTE, minutesBetween } from '../time';
-import { dialOffset, dialTemp } from './appliances';
+import { conventionalTemp, dialTemp } from './appliances';
 import { recipeOf, restMinOf } from './cookTime';
 import { ovenStepId } from './ovenSteps';
 import { doneAt, type Progress } from './progress';
@@ -52,6 +52,7 @@ function atOneTemperature(dish: Dish, setting: Setting): TimedDish {
   return {
     dish,
     recipe,
+    needs: ovenNeeds(dish, recipe.tempC),
     oven,
     tempC: dish.appliance === 'hob' ? null : dialTemp(convC, dish.appliance),
     ridesTurnUp: false,
@@ -81,12 +82,14 @@ function scheduleTurnUp(
     );
   const tempC = dialTemp(plan.turnUp.tempC, inOven[0].dish.appliance);
   const id = ovenStepId(plan.id, oven, tempC, 'up');
+  const turnedAt = doneAt(progress, id);
   return {
     stepId: id,
     oven,
     tempC,
     plannedAt,
-    at: doneAt(progress, id) ?? plannedAt,
+    isDone: turnedAt !== null,
+    at: turnedAt ?? plannedAt,
   };
 }
 
@@ -105,11 +108,10 @@ function throughTurnUp(
   ) {
     return timed;
   }
-  const lowC = tempC + dialOffset(dish.appliance);
-  const highC = turnUp.tempC + dialOffset(dish.appliance);
+  const lowC = conventionalTemp(tempC, dish.appliance);
+  const highC = conventionalTemp(turnUp.tempC, dish.appliance);
   const cookMin = minutesThroughTurnUp(recipe, lowC, highC, afterMin);
-  const canTakeIt =
-    lowC < highC && highC <= ovenNeeds(dish, recipe.tempC).maxTempC;
+  const canTakeIt = lowC < highC && highC <= timed.needs.maxTempC;
   if (!canTakeIt || cookMin <= afterMin) {
     return timed;
   }

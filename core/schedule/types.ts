@@ -1,4 +1,5 @@
 import type { Recipe } from '../oven/heat';
+import type { OvenNeeds } from '../oven/needs';
 import type { Dish } from '../records/dish';
 import type { Meal } from '../records/meal';
 import type { StepKind } from '../records/step';
@@ -13,6 +14,7 @@ export interface Period {
 export interface TimedDish {
   dish: Dish;
   recipe: Recipe;
+  needs: OvenNeeds;
   /** Null in the air fryer and on the hob. */
   oven: number | null;
   /** As it goes in. Null on the hob. */
@@ -35,6 +37,7 @@ export interface ScheduledTurnUp {
   oven: number;
   tempC: number;
   plannedAt: number;
+  isDone: boolean;
   /** When it was really done, or else as planned. */
   at: number;
 }

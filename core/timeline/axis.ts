@@ -1,12 +1,14 @@
 import { range } from '../collections';
+import { firstStepAt } from '../schedule/startTimes';
 import type { Period, Schedule } from '../schedule/types';
 import { MINUTE, roundUpTo } from '../time';
 
 /** The whole schedule, with a margin at each end. */
-export function spanOf({ steps, dishes, serveAt }: Schedule): Period {
+export function spanOf(schedule: Schedule): Period {
+  const { steps, dishes, serveAt } = schedule;
   const from = Math.min(
     serveAt - 30 * MINUTE,
-    steps[0]?.at ?? serveAt,
+    firstStepAt(schedule),
     ...dishes.map(timed => timed.startAt),
   );
   const to = Math.max(serveAt, steps.at(-1)?.at ?? serveAt);

@@ -8,16 +8,12 @@ const timesOf = ({ steps }: Schedule) => steps.map(step => step.at).join();
 
 /** For a change that isn't aimed at the cook under way but can move its times, which `say` then explains. */
 export const changeAroundCook =
-  (
-    change: Parameters<typeof changeLedger>[0],
-    say: string,
-  ): AppThunk<boolean> =>
+  (change: Parameters<typeof changeLedger>[0], say: string): AppThunk =>
   (dispatch, getState) => {
     const before = selectCookingSchedule(getState());
-    const wasMade = dispatch(changeLedger(change));
+    dispatch(changeLedger(change));
     const after = selectCookingSchedule(getState());
     if (before && after && timesOf(before) !== timesOf(after)) {
       dispatch(changeMeal(after.meal.plan.id, meal => meal, { say, before }));
     }
-    return wasMade;
   };

@@ -19,10 +19,7 @@ import { noticeChanged, undoOffered } from '../slices/feedbackSlice';
 import type { AppThunk } from '../types';
 import { changeLedger } from './changeLedger';
 
-export type MealEdit = (
-  meal: Meal,
-  context: Kitchen & { schedule: Schedule },
-) => Meal;
+export type MealEdit = (meal: Meal, kitchen: Kitchen) => Meal;
 
 export interface EditOptions {
   /** Shown to the cook once the change is made. */
@@ -53,7 +50,7 @@ export const changeMeal =
     const wasMade = dispatch(
       changeLedger((ledger, kitchen) => {
         const safe = keepNeverShort(
-          edit(schedule.meal, { ...kitchen, schedule }),
+          edit(schedule.meal, kitchen),
           before === undefined ? schedule : before,
           kitchen,
         );
