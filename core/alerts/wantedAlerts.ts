@@ -47,18 +47,15 @@ function stepAlerts(
   });
 }
 
-const allReminders = (
-  { cooking, reminding, display }: AlertSources,
-  now: number,
-) =>
+const allReminders = ({ cooking, reminding, display }: AlertSources) =>
   reminding.flatMap(schedule =>
-    reminders(wordingFor(schedule, display), schedule === cooking, now),
+    reminders(wordingFor(schedule, display), schedule === cooking),
   );
 
 /** Every alert that should be scheduled at this moment. */
 export function wantedAlerts(sources: AlertSources, now: number): Alert[] {
   const { cooking, display } = sources;
-  const soonestReminders = allReminders(sources, now)
+  const soonestReminders = allReminders(sources)
     .filter(reminder => reminder.at > now)
     .sort(byTime)
     .slice(0, MOST_REMINDERS);
@@ -72,7 +69,7 @@ export function wantedAlerts(sources: AlertSources, now: number): Alert[] {
 export function owedAlertIds(sources: AlertSources, now: number) {
   const calls = [
     ...(sources.cooking ? stepCalls(sources.cooking) : []),
-    ...allReminders(sources, now),
+    ...allReminders(sources),
   ];
   return calls.filter(call => call.at <= now).map(call => call.id);
 }

@@ -255,6 +255,24 @@ describe('reminders', () => {
     );
   });
 
+  test("don't call that thaw again in the night", async () => {
+    const phone = await new Phone().open();
+    await phone.add(christmas(4, true));
+    await phone.moveTo(Date.parse('2027-12-22T22:01:00Z'));
+    await comeForward(phone);
+    expect(remindersOf(phone)).toEqual([
+      'Sat 25 Dec, 10:45 Time to start Christmas',
+    ]);
+  });
+
+  test('call it in the night if they were asked for after that evening', async () => {
+    const phone = await new Phone({
+      now: Date.parse('2027-12-22T23:00:00Z'),
+    }).open();
+    await phone.add(christmas(4, true));
+    expect(remindersOf(phone)[0]).toContain('Thu 23 Dec, 03:15');
+  });
+
   test('take the four places that 60 alerts leave, and outlive leaving cooking mode', async () => {
     const phone = await cooking([BIG_TURKEY]);
     for (const weightKg of [5, 6, 7]) {
